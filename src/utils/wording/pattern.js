@@ -1,0 +1,111 @@
+// A pattern is a sequence of elements around one anchor:
+//
+//   no @qualifier{0,3} [@accommodation] !@object
+//
+//   a|@list   a literal word or a phrase of a vocabulary list
+//   [a]       the anchor, which is looked up first
+//   a?        optional
+//   a{1,3}    one to three repetitions
+//   !a        a is not adjacent here
+//
+// Every repetition is bounded, so the work for one anchor does not depend on
+// the length of the text.
+
+const ELEMENT_SYNTAX = /^(!?)([^!?{}[\]]+)(?:(\?)|\{(\d+),(\d+)\})?$/;
+const PATTERN_SYNTAX = /^([^[\]]*)\[([^[\]\s]+)\]([^[\]]*)$/;
+
+function parseElement(source) {
+  const match = ELEMENT_SYNTAX.exec(source);
+  if (!match) {
+    throw new SyntaxError(`Invalid pattern element "${source}".`);
+  }
+  const [, negation, names, optional, minimum = 1, maximum = 1] = match;
+  return {
+    names: new Set(names.split('|')),
+    isNegated: Boolean(negation),
+    minimumCount: optional ? 0 : Number(minimum),
+    maximumCount: Number(maximum),
+  };
+}
+
+function parseElements(source) {
+  return source.split(/\s+/).filter(Boolean).map(parseElement);
+}
+
+/** Parses source into its anchor names and the elements on each side, nearest first. */
+export function parsePattern(source) {
+  const match = PATTERN_SYNTAX.exec(source);
+  if (!match) {
+    throw new SyntaxError(`Pattern "${source}" must have exactly one anchor.`);
+  }
+  const [, before, anchor, after] = match;
+  return {
+    anchorNames: anchor.split('|'),
+    elementsBefore: parseElements(before).reverse(),
+    elementsAfter: parseElements(after),
+  };
+}
+
+/** Indexes terms by position, as edges that lead forward and backward through tokenCount tokens. */
+export function buildTermGraph(terms, tokenCount) {
+  const createEdgeLists = () =>
+    Array.from({ length: tokenCount + 1 }, () => []);
+  const graph = { forward: createEdgeLists(), backward: createEdgeLists() };
+  for (const { name, start, end } of terms) {
+    graph.forward[start].push({ name, target: end });
+    graph.backward[end].push({ name, target: start });
+  }
+  return graph;
+}
+
+function followEdges(positions, names, edgeLists) {
+  const targets = [];
+  for (const position of positions) {
+    for (const { name, target } of edgeLists[position]) {
+      if (names.has(name) && !targets.includes(target)) {
+        targets.push(target);
+      }
+    }
+  }
+  return targets;
+}
+
+function matchElement(positions, element, edgeLists) {
+  const { names, isNegated, minimumCount, maximumCount } = element;
+  if (isNegated) {
+    return positions.filter(
+      position => followEdges([position], names, edgeLists).length === 0,
+    );
+  }
+  const reached = minimumCount === 0 ? [...positions] : [];
+  let frontier = positions;
+  for (let count = 1; count <= maximumCount && frontier.length; count += 1) {
+    frontier = followEdges(frontier, names, edgeLists);
+    if (count >= minimumCount) {
+      reached.push(...frontier.filter(target => !reached.includes(target)));
+    }
+  }
+  return reached;
+}
+
+/** Returns every position at which elements can end when they begin at position. */
+function matchElements(position, elements, edgeLists) {
+  let positions = [position];
+  for (let index = 0; index < elements.length && positions.length; index += 1) {
+    positions = matchElement(positions, elements[index], edgeLists);
+  }
+  return positions;
+}
+
+/** Returns the longest token range { start, end } that pattern matches around anchor, or null. */
+export function matchPattern(pattern, anchor, { forward, backward }) {
+  const ends = matchElements(anchor.end, pattern.elementsAfter, forward);
+  if (ends.length === 0) {
+    return null;
+  }
+  const starts = matchElements(anchor.start, pattern.elementsBefore, backward);
+  if (starts.length === 0) {
+    return null;
+  }
+  return { start: Math.min(...starts), end: Math.max(...ends) };
+}

@@ -1,0 +1,28 @@
+import { createFairHousingTopic } from '../fairHousingTopic.js';
+
+export default {
+  topic: createFairHousingTopic('race or color'),
+  vocabulary: {
+    group: `
+      caucasians, asians, african|asian|native americans, american indians,
+      pacific islanders, anglos, minorities, nonwhite(s),
+      non white(s), interracial, biracial, multiracial, mixed race, racially,
+      racial makeup|mix|composition|balance, same|own|one|certain race,
+      people|person(s)|families|buyers|residents|tenants|renters of color,
+      light|dark|fair|brown|lighter|darker skinned, skin color|tone,
+      light|dark|fair|lighter|darker complexion(s)|complexioned|skin,
+      neighbors|people who look like you, your|our|their own kind`,
+    identity: `
+      white, black, caucasian, asian, african, african|asian|native american,
+      afro american|caribbean, pacific islander, indigenous, anglo, anglo saxon,
+      aryan, oriental, minority, bipoc, segregated`,
+    trait: `brown, colored`,
+    colorNoun: `whites, blacks`,
+  },
+  patterns: [
+    'no|only|@exclusion|@preference [@colorNoun]',
+    '[@colorNoun] @be? @preferred|@rejected',
+    '[integrated|diverse] neighborhood|community|neighbors|population',
+  ],
+  exemptions: [],
+};
