@@ -1,7 +1,7 @@
 const SENTENCE_END = '.';
 const CLAUSE_END = ',';
 
-const LETTER = '[a-z\\d\\u00c0-\\u00d6\\u00d8-\\u024f\\u0300-\\u036f]';
+const LETTER = '[\\u0300-\\u036f\\u00c0-\\u00d6\\u00d8-\\u024f\\da-z]';
 const APOSTROPHE = "['\\u2018\\u2019\\u02bc]";
 
 // Characters that match no alternative, such as hyphens, dashes and quotation
