@@ -1,0 +1,12 @@
+/** Returns the value that text encodes, or undefined if text is not JSON. */
+export function tryParseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+export function isJsonObject(value) {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
