@@ -1,0 +1,7 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+
+function copyText(text) {
+  Clipboard.setString(text);
+}
+
+export const clipboard = { copyText };
