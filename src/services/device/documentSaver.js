@@ -1,20 +1,16 @@
 import { writeFile } from '@dr.pogodin/react-native-fs';
 import { errorCodes, saveDocuments } from '@react-native-documents/picker';
-import { Platform } from 'react-native';
+import { ignoreError } from '../../utils/promises.js';
 import { fileSystem } from './fileSystem.js';
 import { PDF_DIRECTORY_PATH } from './temporaryFiles.js';
 
-// The iOS dialog takes its name from the source file. Android's takes the
-// fileName option, and its file system limits a name to 255 bytes.
-function getSourcePath(fileName) {
-  const sourceName =
-    Platform.OS === 'ios' ? fileName.replace(/\//g, '-') : 'source.pdf';
-  return `${PDF_DIRECTORY_PATH}/${sourceName}`;
-}
-
-/** Resolves to 'saved' or 'cancelled'; rejects when a write fails. */
+/**
+ * Resolves to 'saved' or 'cancelled'; rejects when a write fails. `fileName`
+ * must be a valid file name: no slash, and at most 255 bytes.
+ */
 async function savePdf({ fileName, base64 }) {
-  const sourcePath = getSourcePath(fileName);
+  // The iOS dialog ignores the fileName option and uses the source file's name.
+  const sourcePath = `${PDF_DIRECTORY_PATH}/${fileName}`;
   try {
     await fileSystem.createPrivateDirectory(PDF_DIRECTORY_PATH);
     await writeFile(sourcePath, base64, 'base64');
@@ -35,7 +31,7 @@ async function savePdf({ fileName, base64 }) {
     throw error;
   } finally {
     // A failed deletion must not change the result; the next launch retries it.
-    await fileSystem.deleteFile(PDF_DIRECTORY_PATH).catch(() => {});
+    await fileSystem.deleteFile(PDF_DIRECTORY_PATH).catch(ignoreError);
   }
 }
 
