@@ -96,7 +96,7 @@ export function createPdfDocument({ fonts, title, author }) {
     format: [PAGE.width, PAGE.height],
     compress: true,
     putOnlyUsedFonts: true,
-    floatPrecision: 3,
+    floatPrecision: 2,
   });
   doc.deletePage(1);
   doc.setDocumentProperties({ title, author, creator: 'StageBrief' });

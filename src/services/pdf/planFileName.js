@@ -1,3 +1,5 @@
+/* global TextEncoder */
+
 import { collapseWhitespace } from '../../utils/text.js';
 import { PLAN_TITLE } from './layout/styles.js';
 

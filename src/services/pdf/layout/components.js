@@ -3,6 +3,7 @@ import { formatUsd } from '../../../utils/format.js';
 import {
   centerBlock,
   createBox,
+  createElementBlock,
   insetColumn,
   overlayBlocks,
   padBlock,
@@ -17,8 +18,8 @@ import {
   TEXT_STYLES,
 } from './styles.js';
 
-export const TILE_PADDING = 14;
-const TILE_HEIGHT = 64;
+const TILE_PADDING = 14;
+export const TILE_HEIGHT = 64;
 const PILL_HEIGHT = 17;
 const PILL_PADDING = 8;
 const BADGE_SIZE = 18;
@@ -65,33 +66,44 @@ export function createNumberBadge(typesetter, number) {
   ]);
 }
 
-/** Returns a tinted card with a label above a large value. */
-export function createTile(typesetter, { label, value, isAccented }, column) {
-  const textColumn = insetColumn(column, TILE_PADDING, TILE_PADDING);
+/** Fills frame, `{ x, width, height, radius }`, with the photo, or with gray for null. */
+export function createPhoto(photo, frame) {
+  return photo
+    ? createElementBlock('photo', { ...frame, photo })
+    : createBox({ ...frame, fillColor: COLORS.neutralBackground });
+}
+
+/**
+ * Fills frame, `{ x, width, height }`, with a card that has a label above a large
+ * value. The optional createDetail(column) returns a block to draw beside them.
+ */
+export function createTile(typesetter, tile, frame) {
+  const { label, value, isAccented, createDetail } = tile;
+  const column = insetColumn(frame, TILE_PADDING, TILE_PADDING);
   const createTileLine = (text, style) =>
     typesetter.createLine(
       text,
       isAccented ? applyColor(style, COLORS.accent) : style,
-      textColumn,
+      column,
     );
+  const content = overlayBlocks([
+    stackBlocks([
+      createTileLine(label, TEXT_STYLES.label),
+      createTileLine(value, TEXT_STYLES.figure),
+    ]),
+    createDetail?.(column),
+  ]);
   return overlayBlocks([
     createBox({
-      ...column,
-      height: TILE_HEIGHT,
+      ...frame,
       radius: CARD_RADIUS,
       fillColor: isAccented ? COLORS.accentBackground : COLORS.background,
     }),
-    padBlock(
-      stackBlocks([
-        createTileLine(label, TEXT_STYLES.label),
-        createTileLine(value, TEXT_STYLES.figure),
-      ]),
-      12,
-    ),
+    centerBlock(content, frame.height),
   ]);
 }
 
-/** Returns the createTile contents for both amounts of budget. */
+/** Returns the tiles for both amounts of budget. */
 export function describeBudgetTiles(budget, noun) {
   return [
     { label: `Minimum ${noun}`, value: formatUsd(budget.budgetMinUsd) },

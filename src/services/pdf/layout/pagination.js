@@ -51,7 +51,8 @@ export function paginateSections(sections, { firstTop, top, bottom }) {
     ) {
       const [head, tail] = splitBlock(block, availableHeight);
       placeBlock(head);
-      if (tail.elements.length > 0) {
+      // A closing rule alone does not justify a page.
+      if (tail.elements.some(element => element.type === 'text')) {
         flowBlock(tail, section, false);
       }
     } else {

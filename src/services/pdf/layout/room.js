@@ -1,11 +1,11 @@
 import { LISTING_TYPE_LABELS } from '../../../constants/options.js';
 import { joinDetails } from '../../../utils/format.js';
 import { createSpacer, stackBlocks } from './blocks.js';
+import { createHeroSection } from './hero.js';
 import { createMasthead } from './masthead.js';
 import { paginateSections } from './pagination.js';
-import { createHeroSection } from './photos.js';
 import { createChecklistSections } from './roomChecklists.js';
-import { createOverviewSections } from './roomOverview.js';
+import { createOverviewSections, describeRoomHero } from './roomOverview.js';
 import { applyColor, COLORS, CONTENT, TEXT_STYLES } from './styles.js';
 
 function createRoomHeading({ plan, typesetter }, { rank, title, report }) {
@@ -33,10 +33,7 @@ function createRoomMasthead(context, { title, report }) {
   });
 }
 
-/**
- * Returns the pages of one room. A short report takes one page; otherwise the
- * photo is sized so that the overview fills the first and the checklists follow.
- */
+/** Returns the pages of one room: an overview that fills the first, then its checklists. */
 export function layoutRoom(context, room) {
   const { plan, typesetter, pageFrame } = context;
   const { top, bottom } = pageFrame;
@@ -48,12 +45,16 @@ export function layoutRoom(context, room) {
 
   const overview = createOverviewSections(typesetter, room.report);
   const checklists = createChecklistSections(typesetter, room.report);
-  const hero = createHeroSection(typesetter, {
-    photo: room.photo,
-    pageHeight: bottom - firstTop - heading.height,
-    sectionSets: [[...overview, ...checklists], overview],
-  });
-  return paginateSections([{ ...hero, heading }, ...overview, ...checklists], {
+  const hero = createHeroSection(
+    typesetter,
+    describeRoomHero(typesetter, room),
+    {
+      heading,
+      followingSections: overview,
+      pageHeight: bottom - firstTop,
+    },
+  );
+  return paginateSections([hero, ...overview, ...checklists], {
     firstTop,
     top,
     bottom,

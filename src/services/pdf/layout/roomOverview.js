@@ -11,9 +11,7 @@ import {
 import {
   createLevelPill,
   createSection,
-  createTile,
   describeBudgetTiles,
-  TILE_PADDING,
 } from './components.js';
 import {
   applyColor,
@@ -24,16 +22,16 @@ import {
 } from './styles.js';
 
 const SCORE_COLUMN = { x: CONTENT.x, width: 226 };
-const SCORE_DETAIL_COLUMN = insetColumn(SCORE_COLUMN, 112, TILE_PADDING);
+const SCORE_VALUE_WIDTH = 98;
 const BUDGET_AREA = insetColumn(CONTENT, SCORE_COLUMN.width + CARD_GAP);
 const SIDE_HEADING_WIDTH = 105;
 const PARAGRAPH_COLUMN = insetColumn(CONTENT, SIDE_HEADING_WIDTH);
 const PARAGRAPH_GAP = 14;
 const SWATCH_HEIGHT = 38;
 
-function createScoreBar(roiScore) {
+function createScoreBar(roiScore, barColumn) {
   return overlayBlocks(
-    divideColumns(SCORE_DETAIL_COLUMN, MAX_ROI_SCORE, 2).map((column, index) =>
+    divideColumns(barColumn, MAX_ROI_SCORE, 2).map((column, index) =>
       createBox({
         ...column,
         height: 6,
@@ -44,40 +42,42 @@ function createScoreBar(roiScore) {
   );
 }
 
-function createScoreTile(typesetter, { roiScore, potential }) {
-  const pill = createLevelPill(typesetter, {
-    text: `${potential} Impact`,
-    level: potential,
-    x: SCORE_DETAIL_COLUMN.x,
-  });
-  return overlayBlocks([
-    createTile(
-      typesetter,
-      { label: 'Staging ROI score', value: `${roiScore} / ${MAX_ROI_SCORE}` },
-      SCORE_COLUMN,
-    ),
-    padBlock(pill, 14),
-    padBlock(createScoreBar(roiScore), 41),
-  ]);
+function describeScoreTile(typesetter, { roiScore, potential }) {
+  function createDetail(tileColumn) {
+    const column = insetColumn(tileColumn, SCORE_VALUE_WIDTH);
+    const pill = createLevelPill(typesetter, {
+      text: `${potential} Impact`,
+      level: potential,
+      x: column.x,
+    });
+    return stackBlocks([pill, padBlock(createScoreBar(roiScore, column), 11)]);
+  }
+  return {
+    label: 'Staging ROI score',
+    value: `${roiScore} / ${MAX_ROI_SCORE}`,
+    createDetail,
+  };
 }
 
-function createFiguresSection(typesetter, report) {
-  const budgetColumns = divideColumns(BUDGET_AREA, 2, CARD_GAP);
-  const tiles = overlayBlocks([
-    createScoreTile(typesetter, report),
-    ...describeBudgetTiles(report, 'budget').map((tile, index) =>
-      createTile(typesetter, tile, budgetColumns[index]),
-    ),
-  ]);
-  const budgetBasis = typesetter.createParagraph(
-    report.budgetBasis ?? '',
+/** Returns the hero of a room: its photo, score and budgets. */
+export function describeRoomHero(typesetter, { photo, report }) {
+  return {
+    photo,
+    tiles: [
+      describeScoreTile(typesetter, report),
+      ...describeBudgetTiles(report, 'budget'),
+    ],
+    rowColumns: [SCORE_COLUMN, ...divideColumns(BUDGET_AREA, 2, CARD_GAP)],
+  };
+}
+
+function createBudgetBasisSection(typesetter, budgetBasis) {
+  const paragraph = typesetter.createParagraph(
+    budgetBasis ?? '',
     TEXT_STYLES.caption,
     { ...CONTENT, align: 'right' },
   );
-  return {
-    spaceBefore: CARD_GAP,
-    blocks: [stackBlocks([tiles, padBlock(budgetBasis, 5)])],
-  };
+  return { spaceBefore: 5, blocks: [paragraph] };
 }
 
 function createParagraphSection(typesetter, title, text) {
@@ -129,10 +129,10 @@ function createPaletteSection(typesetter, palette) {
   });
 }
 
-/** Returns the sections for the score, budgets, condition, strategy and palette. */
+/** Returns the sections for the budget basis, condition, strategy and palette. */
 export function createOverviewSections(typesetter, report) {
   return [
-    createFiguresSection(typesetter, report),
+    createBudgetBasisSection(typesetter, report.budgetBasis),
     createParagraphSection(typesetter, 'Condition', report.condition),
     createParagraphSection(typesetter, 'Strategy', report.strategy),
     createPaletteSection(typesetter, report.palette),

@@ -10,15 +10,15 @@ import {
 } from './blocks.js';
 import {
   createNumberBadge,
+  createPhoto,
   createRule,
   createSection,
-  createTile,
   describeBudgetTiles,
   getLevelColor,
 } from './components.js';
+import { createHeroSection, selectCoverPhoto } from './hero.js';
 import { createMasthead } from './masthead.js';
 import { paginateSections } from './pagination.js';
-import { createCroppedPhoto, createHeroSection } from './photos.js';
 import { applyColor, CARD_GAP, CONTENT, TEXT_STYLES } from './styles.js';
 
 const ROW_HEIGHT = 42;
@@ -36,7 +36,8 @@ const COLUMNS = {
   page: defineColumn('Page', 478, 38),
 };
 
-function createTotalsSection(typesetter, reports) {
+function describeSummaryHero(rooms) {
+  const reports = rooms.map(room => room.report);
   const tiles = describeBudgetTiles(sumBudgets(reports), 'total');
   const tasks = reports.flatMap(report => report.preparationTasks ?? []);
   if (tasks.length > 0) {
@@ -45,11 +46,11 @@ function createTotalsSection(typesetter, reports) {
       value: formatCount(tasks.length, 'task'),
     });
   }
-  const columns = divideColumns(CONTENT, tiles.length, CARD_GAP);
-  const blocks = tiles.map((tile, index) =>
-    createTile(typesetter, tile, columns[index]),
-  );
-  return { spaceBefore: CARD_GAP, blocks: [overlayBlocks(blocks)] };
+  return {
+    photo: selectCoverPhoto(rooms.map(room => room.photo)),
+    tiles,
+    rowColumns: divideColumns(CONTENT, tiles.length, CARD_GAP),
+  };
 }
 
 function createRoomRow(typesetter, { rank, title, photo, report }, pageNumber) {
@@ -57,7 +58,7 @@ function createRoomRow(typesetter, { rank, title, photo, report }, pageNumber) {
   const { createLine } = typesetter;
   const cells = [
     createNumberBadge(typesetter, rank),
-    createCroppedPhoto(photo, THUMBNAIL_FRAME),
+    createPhoto(photo, THUMBNAIL_FRAME),
     stackBlocks([
       createLine(title, bodyStrong, ROOM_COLUMN),
       createLine(
@@ -107,23 +108,13 @@ function paginateSummary(context, rooms, firstRoomPageNumber) {
     title: plan.propertyName || 'Your property',
     details: [formatCount(rooms.length, 'room')],
   });
-  const sections = [
-    createTotalsSection(
-      typesetter,
-      rooms.map(room => room.report),
-    ),
-    createRankingSection(typesetter, rooms, firstRoomPageNumber),
-  ];
-  const hero = createHeroSection(typesetter, {
-    photo: rooms.find(room => room.photo)?.photo,
-    pageHeight: bottom - heading.height,
-    sectionSets: [sections],
+  const ranking = createRankingSection(typesetter, rooms, firstRoomPageNumber);
+  const hero = createHeroSection(typesetter, describeSummaryHero(rooms), {
+    heading,
+    followingSections: [ranking],
+    pageHeight: bottom,
   });
-  return paginateSections([{ ...hero, heading }, ...sections], {
-    firstTop: 0,
-    top,
-    bottom,
-  });
+  return paginateSections([hero, ranking], { firstTop: 0, top, bottom });
 }
 
 /** Returns the pages that open a property's plan: its totals and ranked rooms. */

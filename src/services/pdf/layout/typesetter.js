@@ -6,6 +6,10 @@ const REPLACEMENT_CHARACTER = '□';
 // Direction marks, joiners and variation selectors, which have no visible form.
 const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
 
+// jsPDF cannot position a mark over its letter, so text is normalized to NFC and
+// a mark with no precomposed form counts as unsupported.
+const COMBINING_MARK = /\p{M}/u;
+
 // Characters that the font lacks, mapped to glyphs of the same shape.
 const EQUIVALENT_CHARACTERS = {
   '\u2011': '-', // Non-breaking hyphen
@@ -26,7 +30,8 @@ export function createTypesetter(getGlyphWidth) {
 
   function getPrintableCharacter(character, fontName) {
     const candidate = EQUIVALENT_CHARACTERS[character] ?? character;
-    if (getGlyphWidth(fontName, candidate) !== null) {
+    const hasGlyph = getGlyphWidth(fontName, candidate) !== null;
+    if (hasGlyph && !COMBINING_MARK.test(candidate)) {
       return candidate;
     }
     unsupportedCharacters.add(character);
@@ -34,7 +39,6 @@ export function createTypesetter(getGlyphWidth) {
   }
 
   function getPrintableText(text, { fontName }) {
-    // jsPDF does not position combining marks, so accents must be precomposed.
     return collapseWhitespace(text.replace(INVISIBLE_CHARACTERS, ''))
       .normalize('NFC')
       .replace(/[^ -~]/gu, character =>
