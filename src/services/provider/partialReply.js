@@ -9,8 +9,10 @@ const ENTRY_KEYS_BY_FIELD = new Map([
   ['furniture', ['name', 'spec', 'purpose', 'priority', 'estimatedCostUsd']],
 ]);
 
-// The first half of a surrogate pair, whose second half has not arrived.
-const TRAILING_HIGH_SURROGATE = /(?:[\uD800-\uDBFF]|\\ud[89ab][\da-f]{2})$/i;
+// The first half of a surrogate pair, literal or escaped, whose second half is
+// absent or is an unfinished escape sequence.
+const UNFINISHED_SURROGATE_PAIR =
+  /(?:[\uD800-\uDBFF]|\\ud[89ab][\da-f]{2})(?:\\(?:u[\da-f]{0,3})?)?$/i;
 
 /** allowedTypes is the mask of JSON types that may be returned unfinished. */
 function parseReportPrefix(jsonPrefix, allowedTypes) {
@@ -53,7 +55,7 @@ export function parsePartialReply(replyPrefix) {
   }
   const jsonPrefix = replyPrefix
     .slice(startIndex)
-    .replace(TRAILING_HIGH_SURROGATE, '');
+    .replace(UNFINISHED_SURROGATE_PAIR, '');
 
   const rawDraft = parseReportPrefix(jsonPrefix, Allow.ALL);
   const draft = normalizeReport(rawDraft);
