@@ -3,11 +3,15 @@ export function collapseWhitespace(text) {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }
 
-/** Returns a form of text that ignores letter case, spacing and apostrophe style. */
+/**
+ * Returns a form of text that ignores letter case, spacing and apostrophe
+ * style. A space between digits stays: "21 25th St" is not "2 125th St".
+ */
 export function getComparisonKey(text) {
-  return text
+  return collapseWhitespace(text)
     .normalize('NFC')
     .toLowerCase()
     .replace(/[‘’]/g, "'")
-    .replace(/\s+/g, '');
+    .replace(/(\D) /g, '$1')
+    .replace(/ (\D)/g, '$1');
 }
