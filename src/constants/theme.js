@@ -114,6 +114,8 @@ export const SIZES = {
   iconLarge: 24,
   iconHero: 36,
   iconTile: 36,
+  illustration: 148,
+  menuWidth: 232,
   thumbnailWidth: 96,
   thumbnailHeight: 78,
   compactScreenWidth: 360,

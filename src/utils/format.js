@@ -26,3 +26,10 @@ export function formatCount(count, singular, plural = `${singular}s`) {
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins items as "a, b and c". Hermes has no Intl.ListFormat. */
+export function joinList(items) {
+  return [items.slice(0, -1).join(', '), items.at(-1)]
+    .filter(Boolean)
+    .join(' and ');
+}

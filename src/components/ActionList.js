@@ -1,0 +1,19 @@
+import { Fragment } from 'react';
+
+import ActionRow from './ActionRow.js';
+import Card from './Card.js';
+import Divider from './Divider.js';
+
+/** actions holds the props of one ActionRow each. */
+export default function ActionList({ actions, style }) {
+  return (
+    <Card isList style={style}>
+      {actions.map((action, index) => (
+        <Fragment key={action.title}>
+          {index > 0 && <Divider isInset />}
+          <ActionRow {...action} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SHADOWS, SPACING } from '../constants/theme.js';
+import { useTheme } from '../hooks/useTheme.js';
+
+/** A list card has no padding or gap: its rows bring their own. */
+export default function Card({
+  isList = false,
+  background = 'surface',
+  style,
+  ...props
+}) {
+  const colors = useTheme();
+  return (
+    <View
+      style={[
+        styles.card,
+        isList ? styles.list : styles.padded,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: RADII.card, boxShadow: SHADOWS.card },
+  padded: { padding: SPACING.lg, gap: SPACING.md },
+  list: { overflow: 'hidden' },
+});
