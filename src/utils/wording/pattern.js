@@ -6,12 +6,15 @@
 //   [a]       the anchor, which is looked up first
 //   a?        optional
 //   a{1,3}    one to three repetitions
+//   =a        a is adjacent here, but stays outside the match
 //   !a        a is not adjacent here
 //
 // Every repetition is bounded, so the work for one anchor does not depend on
 // the length of the text.
 
-const ELEMENT_SYNTAX = /^(!?)([^!?{}[\]]+)(?:(\?)|\{(\d+),(\d+)\})?$/;
+import { followTerms } from './termGraph.js';
+
+const ELEMENT_SYNTAX = /^([=!])?([^=!?{}[\]]+)(?:(\?)|\{(\d+),(\d+)\})?$/;
 const PATTERN_SYNTAX = /^([^[\]]*)\[([^[\]\s]+)\]([^[\]]*)$/;
 
 function parseElement(source) {
@@ -19,10 +22,10 @@ function parseElement(source) {
   if (!match) {
     throw new SyntaxError(`Invalid pattern element "${source}".`);
   }
-  const [, negation, names, optional, minimum = 1, maximum = 1] = match;
+  const [, assertion, names, optional, minimum = 1, maximum = 1] = match;
   return {
     names: new Set(names.split('|')),
-    isNegated: Boolean(negation),
+    assertion,
     minimumCount: optional ? 0 : Number(minimum),
     maximumCount: Number(maximum),
   };
@@ -46,41 +49,18 @@ export function parsePattern(source) {
   };
 }
 
-/** Indexes terms by position, as edges that lead forward and backward through tokenCount tokens. */
-export function buildTermGraph(terms, tokenCount) {
-  const createEdgeLists = () =>
-    Array.from({ length: tokenCount + 1 }, () => []);
-  const graph = { forward: createEdgeLists(), backward: createEdgeLists() };
-  for (const { name, start, end } of terms) {
-    graph.forward[start].push({ name, target: end });
-    graph.backward[end].push({ name, target: start });
-  }
-  return graph;
-}
-
-function followEdges(positions, names, edgeLists) {
-  const targets = [];
-  for (const position of positions) {
-    for (const { name, target } of edgeLists[position]) {
-      if (names.has(name) && !targets.includes(target)) {
-        targets.push(target);
-      }
-    }
-  }
-  return targets;
-}
-
-function matchElement(positions, element, edgeLists) {
-  const { names, isNegated, minimumCount, maximumCount } = element;
-  if (isNegated) {
-    return positions.filter(
-      position => followEdges([position], names, edgeLists).length === 0,
-    );
+function matchElement(positions, element, direction) {
+  const { names, assertion, minimumCount, maximumCount } = element;
+  if (assertion) {
+    return positions.filter(position => {
+      const isAdjacent = followTerms([position], names, direction).length > 0;
+      return assertion === '=' ? isAdjacent : !isAdjacent;
+    });
   }
   const reached = minimumCount === 0 ? [...positions] : [];
   let frontier = positions;
   for (let count = 1; count <= maximumCount && frontier.length; count += 1) {
-    frontier = followEdges(frontier, names, edgeLists);
+    frontier = followTerms(frontier, names, direction);
     if (count >= minimumCount) {
       reached.push(...frontier.filter(target => !reached.includes(target)));
     }
@@ -89,10 +69,10 @@ function matchElement(positions, element, edgeLists) {
 }
 
 /** Returns every position at which elements can end when they begin at position. */
-function matchElements(position, elements, edgeLists) {
+function matchElements(position, elements, direction) {
   let positions = [position];
   for (let index = 0; index < elements.length && positions.length; index += 1) {
-    positions = matchElement(positions, elements[index], edgeLists);
+    positions = matchElement(positions, elements[index], direction);
   }
   return positions;
 }

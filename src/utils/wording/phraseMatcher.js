@@ -1,5 +1,6 @@
-import { buildTermGraph, matchPattern, parsePattern } from './pattern.js';
+import { matchPattern, parsePattern } from './pattern.js';
 import { RULE_SETS } from './rules/index.js';
+import { buildTermGraph, removeTerm } from './termGraph.js';
 import { tokenizeText } from './tokenizer.js';
 import { buildVocabularyTrie, findTerms } from './vocabulary.js';
 
@@ -50,15 +51,18 @@ function findMatches(patternsByAnchor, anchors, graph) {
   return matches;
 }
 
-/** Returns a predicate that is true for terms that lie within the anchors of exemptions. */
-function createExemptionTest(exemptions, terms, tokenCount) {
-  const graph = buildTermGraph(terms, tokenCount);
+/** Returns a predicate that is true for terms that lie within the anchors of exemptionMatches. */
+function createExemptionTest(exemptionMatches, tokenCount) {
   const exemptFlags = new Array(tokenCount).fill(false);
-  for (const { anchor } of findMatches(exemptions, terms, graph)) {
+  for (const { anchor } of exemptionMatches) {
     exemptFlags.fill(true, anchor.start, anchor.end);
   }
   return ({ start, end }) =>
     exemptFlags[start] && exemptFlags.slice(start, end).every(Boolean);
+}
+
+function isPlainWord({ name }) {
+  return name === '@word' || !name.startsWith('@');
 }
 
 function createIssue({ range, topic }, tokens) {
@@ -78,15 +82,18 @@ export function findPhraseIssues(text) {
   const { trie, patterns, exemptions } = getCompiledRules();
   const tokens = tokenizeText(text);
   const terms = findTerms(tokens, trie);
+  const graph = buildTermGraph(terms, tokens.length);
 
   // An exempt term is never an anchor, and remains context only as a plain word.
-  const isExempt = createExemptionTest(exemptions, terms, tokens.length);
-  const anchors = terms.filter(term => !isExempt(term));
-  const contextTerms = terms.filter(
-    term => !isExempt(term) || term.name === '@word' || term.name[0] !== '@',
+  const isExempt = createExemptionTest(
+    findMatches(exemptions, terms, graph),
+    tokens.length,
   );
+  const anchors = terms.filter(term => !isExempt(term));
+  terms
+    .filter(term => isExempt(term) && !isPlainWord(term))
+    .forEach(term => removeTerm(graph, term));
 
-  const graph = buildTermGraph(contextTerms, tokens.length);
   return findMatches(patterns, anchors, graph).map(match =>
     createIssue(match, tokens),
   );

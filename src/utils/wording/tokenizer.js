@@ -11,6 +11,7 @@ const TOKEN_EXPRESSION = new RegExp(
     '\\d{1,3}(?:[.,]\\d{1,3}){1,3}',
     `${LETTER}+(?:${APOSTROPHE}t\\b)?`,
     `\\b${APOSTROPHE}(?:s|re|ll|ve|d)\\b`,
+    `\\b${APOSTROPHE}(?!\\w)`,
     '[.!?;\\n,:()&/+]',
   ].join('|'),
   'gi',
@@ -26,6 +27,7 @@ const CANONICAL_VALUES = new Map([
   ['/', 'or'],
   ['+', 'plus'],
   ['cannot', 'not'],
+  ["'", "'s"],
   ["'re", 'are'],
   ["'ll", 'will'],
   ["'ve", 'have'],
@@ -53,8 +55,8 @@ function createToken(value, startIndex, endIndex) {
  * Splits text into [{ value, startIndex, endIndex, isWord }].
  *
  * value is lowercase and unaccented. Punctuation is reduced to '.' and ',',
- * and a negative contraction to 'not'. The list starts and ends with an empty
- * '.' token, so that every sentence lies between two of them.
+ * a negative contraction to 'not' and a possessive to "'s". The list starts and
+ * ends with an empty '.' token, so every sentence lies between two of them.
  */
 export function tokenizeText(text) {
   const tokens = Array.from(text.matchAll(TOKEN_EXPRESSION), match =>

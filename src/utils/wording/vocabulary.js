@@ -2,7 +2,7 @@
 // exclusive. Every token is a term named by its own value. Phrases of the
 // vocabulary and the word shapes below add terms whose names begin with '@'.
 
-const NEGATION = /^(?:no|not|never|nor|neither|without)$/;
+const NEGATIONS = new Set(['no', 'not', 'never', 'nor', 'neither', 'without']);
 const WORD_SHAPES = [
   { name: '@number', expression: /^\d[\d.,]*$/ },
   { name: '@adultAge', expression: /^(?:1[89]|[2-9]\d)$/ },
@@ -13,25 +13,29 @@ function createNode() {
   return { children: new Map(), labels: [] };
 }
 
-/** Expands 'guest(s)|host' to ['guest', 'guests', 'host']. */
-function expandWord(word) {
-  return word.split('|').flatMap(alternative => {
-    const [stem, suffix] = alternative.split(/[()]/);
-    return suffix ? [stem, stem + suffix] : [stem];
-  });
+/** Splits 'guest(s), open house' into [['guest|guests'], ['open', 'house']]. */
+function parsePhrases(source) {
+  return source
+    .replace(/\b(\w+)\((\w+)\)/g, '$1|$1$2')
+    .split(',')
+    .map(phrase => phrase.trim().split(' '));
 }
 
-function insertPhrase(node, [spellings, ...remainingWords], label) {
-  if (!spellings) {
+function getOrCreateChild(node, word) {
+  if (!node.children.has(word)) {
+    node.children.set(word, createNode());
+  }
+  return node.children.get(word);
+}
+
+function insertPhrase(node, words, wordIndex, label) {
+  if (wordIndex === words.length) {
     node.labels.push(label);
     return;
   }
-  for (const spelling of spellings) {
-    if (!node.children.has(spelling)) {
-      node.children.set(spelling, createNode());
-    }
-    insertPhrase(node.children.get(spelling), remainingWords, label);
-  }
+  words[wordIndex].split('|').forEach(spelling => {
+    insertPhrase(getOrCreateChild(node, spelling), words, wordIndex + 1, label);
+  });
 }
 
 /**
@@ -43,24 +47,25 @@ export function buildVocabularyTrie(sources) {
   for (const { vocabulary, topic } of sources) {
     for (const [listName, phrases] of Object.entries(vocabulary)) {
       const label = { name: `@${listName}`, topic };
-      for (const phrase of phrases.split(',')) {
-        insertPhrase(root, phrase.trim().split(/\s+/).map(expandWord), label);
-      }
+      parsePhrases(phrases).forEach(words =>
+        insertPhrase(root, words, 0, label),
+      );
     }
   }
   return root;
 }
 
 function getTokenTermNames({ value, isWord }) {
-  if (!isWord) {
-    return [value];
+  const names = [value];
+  if (isWord) {
+    names.push(NEGATIONS.has(value) ? '@negation' : '@word');
+    for (const { name, expression } of WORD_SHAPES) {
+      if (expression.test(value)) {
+        names.push(name);
+      }
+    }
   }
-  const shapes = WORD_SHAPES.filter(shape => shape.expression.test(value));
-  return [
-    value,
-    NEGATION.test(value) ? '@negation' : '@word',
-    ...shapes.map(shape => shape.name),
-  ];
+  return names;
 }
 
 /** Returns every term in tokens, overlapping ones included, ordered by start. */

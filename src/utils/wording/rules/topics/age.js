@@ -11,31 +11,46 @@ export default {
       boomer(s), baby boomer(s), zoomers, gen|generation x|y|z, gen xer(s),
       gen zer(s), yuppie(s), youths, young at heart, young and old,
       twenty|thirty|forty|fifty|sixty|20|30|40|50|60 something(s),
-      twentysomething(s), thirtysomething(s), fortysomething(s),
-      septuagenarians, octogenarians, middle aged, college age(d)|kids|students,
+      twentysomething(s), thirtysomething(s), fortysomething(s), middle aged,
+      college age(d)|kids|students,
       recent|new|fresh|college grad(s)|graduate(s), undergrads, undergraduates,
       fresh|just|right|straight out of college|school|university,
       golden|twilight|sunset|retirement|later|autumn|senior years,
       retirement age|community|living|village|buyers|lifestyle|home|haven,
       nearing|approaching|entering|near|enjoying|enjoy|in|into|for retirement,
       your|their retirement, ready|looking|planning|about|place|spot to retire,
-      newly|recently|semi retired, have|has retired, active adult(s),
-      age restricted|qualified,
-      of a certain age, later|late in life, advanced age|years,
-      younger|older generation(s)|set, young blood, silver|gray|grey haired,
-      early|late|mid career, early in their career(s), getting on in years,
+      active adult(s), age restricted|qualified, of a certain age,
+      later|late in life, advanced age|years, younger|older generation(s)|set,
+      young blood, silver|gray|grey haired, early|late|mid career,
+      early in their career(s), getting on in years,
       starting|beginning|launching their|a|your career(s), just starting out,
-      starting out in life, first job, aarp, up and comers`,
+      starting out in life, first job, aarp, up and comers, midlife, mid life,
+      getting up in years, getting older, grow(ing) old, old age,
+      age bracket|range|group|demographic, minimum|maximum age, stage of life,
+      life stage, second|third act, post retirement, pre retirees,
+      done|finished working, left the workforce, out of the workforce,
+      grandma(s), grandpa(s), grandmother(s), grandfather(s), old folks,
+      oldsters, teenage, your|their own age, same age,
+      early stage(s) of a|their|your career(s),
+      start of their|a|your career(s), post work|career,
+      fresh from|off campus|college|school, graying, silver set, college crowd,
+      prime of life, prime of their|your life|lives, medicare,
+      working life|lives|years, mature years|age, age group(s), prime earning,
+      retired, seasoned citizen(s), end of a|their|your career(s),
+      end of a long career, septuagenarian(s), octogenarian(s),
+      nonagenarian(s)`,
     trait: `
       young, younger, youngish, youthful, old, older, mature, aging, ageing,
-      aged, retired, retiring, elder, senior`,
+      aged, retiring, elder, senior, grown`,
     spelledAge: `
       eighteen, twenty, thirty, forty, fifty, sixty, seventy,
-      twenty|thirty|forty|fifty|sixty one|two|five`,
+      twenty|thirty|forty|fifty|sixty one|two|five, twelve, thirteen, sixteen`,
     decade: `
       twenties, thirties, forties, fifties, sixties, seventies, eighties,
       20s, 30s, 40s, 50s, 60s, 70s, 80s, 20|30|40|50|60|70|80 's`,
-    ageBound: `over, under, above, below, between, at least, older|younger than`,
+    ageBound: `
+      over, under, above, below, between, at least, older|younger than, past,
+      well past|over|under, around, about, approaching, nearing, pushing`,
     ageSuffix: `
       plus, and|or older|over|up|above|better|under|younger, years of age`,
     unit: `
@@ -48,24 +63,38 @@ export default {
     'in their|his|her|your early|mid|late|to|or{0,3} [@decade]',
     // "aged 28 to 38"
     `[age|ages|aged] of? @ageBound? ${AGE} !@unit to|and|plus? ${AGE}?`,
-    // "buyers over 50"
+    // "buyers over 50", "no one under twelve"
     `@person|@group @auxiliary{0,3} @be? [@ageBound] the? ${AGE} !@unit`,
-    `@person|must @auxiliary{0,3} @be? @ageBound? [${AGE}] years old`,
-    `@person|must|for @auxiliary{0,3} @be? [${AGE}] years? @ageSuffix !@unit|@object`,
+    // "employed and under thirty"
+    `and|@be|for|strictly [over|under] ${AGE} =.|,|only|and|or`,
+    // "must be 25 years old"
+    `@person|must @auxiliary|@be{0,4} a|an|@ageBound? [${AGE}] year|years old`,
+    // "for buyers 55 and better"
+    `@person|must|for @auxiliary|@be{0,4} @ageBound? [${AGE}] years? @ageSuffix !@unit|@object`,
+    // "buyers are 25 to 40"
     `@person @auxiliary{0,3} @be [${AGE}] to|and? ${AGE} !@unit`,
-    `no one|body [@ageBound] ${AGE}`,
-    `nobody [@ageBound] ${AGE}`,
-    // "55+ community", "the under-35 crowd"
-    `[${AGE}] @ageSuffix @qualifier? @area|crowd|set|buyers|residents|living|building|only`,
-    `[over|under] ${AGE}|@decade @area|crowd|set|buyers|renters|only`,
+    // "55+ community"
+    `[${AGE}] @ageSuffix @qualifier? @area|@person|set|living|building|only`,
+    // "the under-35 crowd"
+    `[over|under] ${AGE}|@decade @area|@person|set|only|vibe|scene|market`,
+    // "no under-30s"
     'no|the|for [over|under] @decade',
-    `[${AGE}] year old|olds @person|.|,`,
+    // "a 35-year-old tech worker", "45-year-olds"
+    `[${AGE}] year old @qualifier{0,2} @person|@group`,
     `[${AGE}] year olds`,
-    // "a young, vibrant neighborhood"
+    // "a young, vibrant neighborhood", "the area skews young"
     '[young|youthful] ,|and? @areaQualifier|@qualifier{0,2} @area',
+    '@area|building @be @degree{0,2} [young|younger|youthful]',
+    // "gives a young family room to grow"
     '[young|younger] family',
+    // "age restrictions apply"
     '!no [age] limit|limits|restriction|restrictions|requirement',
+    // "no students"
     '@preference|@exclusion|no @qualifier{0,2} [student|students]',
   ],
-  exemptions: [],
+  exemptions: [
+    // "a retired fireplace"
+    '[retired] @object',
+    '[senior] living facility|center|residence',
+  ],
 };

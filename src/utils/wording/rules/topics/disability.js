@@ -24,26 +24,60 @@ export default {
       trouble|difficulty walking|climbing, trouble|difficulty with stairs,
       live|living independently, capable of independent living,
       care for themselves|yourself, alcoholics, addicts, in recovery|rehab,
-      without assistance, unassisted, unaided`,
+      without assistance, unassisted, unaided, live on their|your own without,
+      sure footed, able to live alone, on medication,
+      self sufficient tenants|residents, wheelchair dependent,
+      in poor|frail health, healthy enough, fit enough, strong enough to,
+      weak knees, arthritis, arthritic, heart condition(s), cancer, diabetes,
+      diabetic(s), addiction, nursing care, history of depression|anxiety,
+      paraplegic(s), amputee(s), cognitive, developmental, slow learners,
+      get around without, get around on their|your own, without help,
+      capable of living alone, live alone safely,
+      physical condition|ability|abilities|fitness|stamina,
+      medical clearance|exam|history|records, doctor 's clearance,
+      clean bill of health, substance abuse, drug|alcohol treatment, mentally,
+      wheelchair tenants|applicants|renters, differently abled, neurodivergent,
+      down syndrome, cerebral palsy, multiple sclerosis, parkinson 's`,
     trait: `
-      healthy, fit, athletic, agile, spry, nimble, sane, sick, ill, blind,
-      sighted, neurotypical`,
+      healthy, athletic, agile, spry, nimble, sane, sick, ill, blind, sighted,
+      neurotypical`,
     accommodation: `
       wheelchair(s), walkers, canes, crutches, mobility aid(s)|device(s),
       mobility scooter(s), oxygen, medical equipment, caregiver(s), aide(s),
+      reasonable accommodation(s)|modification(s), group home(s),
+      motorized scooter(s), a cane|walker, special accommodation(s)`,
+    entitlement: `
       service|assistance|support|therapy|comfort|companion animal(s)|dog(s),
       guide|hearing dog(s), seeing eye dog(s), emotional support, esa(s),
-      reasonable accommodation(s)|modification(s), group home(s)`,
+      assistance|service or otherwise`,
+    condition: `
+      anxiety, depression, illness(es), disease(s), disorder(s), ailments,
+      injury, injuries, condition(s), limitations, seizures, asthma, medication,
+      bad|weak back|heart|hip|knee|lungs, hearing|vision|memory loss, low vision`,
+    capability: `
+      independent, mobile, active, strong, well, sober, stable, able, capable,
+      self sufficient|reliant`,
+    activity: `
+      climb(ing), walk(ing), manage, managing, handle, navigate, hear, see, lift`,
     accessFeature: `
       accessible, accessibility, access, ada, ramp(s), elevator, lift,
       grab bars, roll in|under, step free, zero entry|step|threshold, curbless,
       doorways, accommodation(s), modification(s), parking, alarm(s), braille`,
   },
   patterns: [
-    'must|should|need|needs to? be able|capable to|of @word? [climb|climbing|walk|walking|manage|managing|handle|navigate|hear|see|lift]',
-    '@person who can|not [climb|walk|manage|handle|navigate] @word{0,3} stairs|steps|flights',
-    '@person @word{0,2} able|unable to [climb|walk|manage|handle|navigate] @word{0,3} stairs|steps|flights',
-    '@person @word{0,3} in good|great|top [shape]',
+    // "must be able to climb"
+    'must|should|need|needs to? be able|capable to|of @word? [@activity]',
+    // "anyone who cannot manage stairs"
+    '@person who can|not [@activity] @word{0,3} stairs|steps|flights',
+    '@person @word{0,2} able|unable to [@activity] @word{0,3} stairs|steps|flights',
+    // "tenants with anxiety"
+    '@person @auxiliary{0,2} with|have|has|suffer|suffers|suffering|managing from? @word? [@condition]',
+    // "must be fully independent", "anyone strong enough"
+    'must|should be @degree? [@capability] =.|,|and|enough',
+    '@person @auxiliary{0,2} @be? [@capability] enough',
+    // "for fit, energetic buyers", "tenants in good shape"
+    'for|be|is|are|someone|only a|the? @degree? [fit] =,|and|enough|@person',
+    '@person @auxiliary|@be{0,3} in good|great|top [shape]',
   ],
   exemptions: [
     // "wheelchair ramp", "disabled parking"
@@ -51,8 +85,14 @@ export default {
     '[wheelchair] friendly|height|width|turning',
     // "accessible to people with disabilities"
     '!@negation|@accommodation @accessFeature @word{0,7} [@group]',
+    '@accessFeature @word{0,6} @group or [@group]',
+    // "Wheelchair users can take the ramp"
+    '!@exclusion|no [@group] can|may @word{0,6} @accessFeature',
+    // "People with disabilities are welcome"
     '[@group] @word{0,3} request|welcome',
+    // "The lock is disabled"
     '@object @be [disabled]',
-    'a|good|great|perfect|natural|ideal|right|to|can|will|would|that [fit]',
+    // "move-in condition"
+    'move|in|excellent|good|top|pristine|turnkey|ready [condition]',
   ],
 };

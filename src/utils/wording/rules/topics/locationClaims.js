@@ -6,9 +6,11 @@ export default {
   vocabulary: {
     locationClaim: `
       up and coming, gentrifying, never floods|flooded, no flood risk,
-      friendly|great|good|nice|wonderful|quiet|friendliest neighbors,
-      best|finest|hottest neighborhood(s)|street|block|location in`,
+      friendly|great|good|nice|wonderful|quiet|friendliest neighbors`,
   },
-  patterns: ['[@locationClaim]'],
+  patterns: [
+    '[@locationClaim]',
+    '[best|finest|hottest] neighborhood|street|block|location =in',
+  ],
   exemptions: [],
 };

@@ -7,18 +7,28 @@ export default {
       immigrant(s), migrant(s), refugee(s), foreigner(s), expat(s), illegals,
       expatriate(s), asylum seekers, illegal aliens, undocumented, diaspora,
       noncitizen(s), non citizen(s), citizens only, citizenship, nationals,
-      american|us citizen(s), green card(s), visa holder(s), work|student visa(s),
-      foreign|american|native|us|natural born, born in the us|usa|u|united|states,
-      born in this country, born in america, born abroad|overseas,
-      new to this|the country, from the old country, ethnically,
-      first|second|third generation american(s), native speaker(s),
-      fluent in, fluency, foreign|heavy|thick accent(s), english only,
-      hispanics, latinos, latinas, mexicans, puerto ricans, cubans, dominicans,
-      haitians, jamaicans, brazilians, colombians, salvadorans, guatemalans,
-      venezuelans, italians, germans, russians, ukrainians, greeks, europeans,
-      armenians, arabs, iranians, persians, syrians, iraqis, afghans, turks,
-      israelis, indians, pakistanis, koreans, filipinos, africans, nigerians,
-      somalis, ethiopians, canadians, americans, middle easterners`,
+      american|us citizen(s), green card(s), visa holder(s),
+      work|student visa(s), foreign|american|native|us|natural born,
+      born in the us|usa|u|united|states, born in this country,
+      born in america, born abroad|overseas, new to this|the country,
+      from the old country, ethnically,
+      first|second|third generation american(s), native speaker(s), fluent in,
+      fluency, foreign|heavy|thick accent(s), english only, hispanics, latinos,
+      latinas, mexicans, puerto ricans, cubans, dominicans, haitians,
+      jamaicans, brazilians, colombians, salvadorans, guatemalans, venezuelans,
+      italians, germans, russians, ukrainians, greeks, europeans, armenians,
+      arabs, iranians, persians, syrians, iraqis, afghans, turks, israelis,
+      indians, pakistanis, koreans, filipinos, africans, nigerians, somalis,
+      ethiopians, canadians, americans, middle easterners,
+      grew up in this country, raised in this country, new americans,
+      fellow countrymen, countrymen, homeland, mother tongue, first language,
+      legal resident(s), immigration status, ethnicity, nationality,
+      foreign passport(s), no visas, permanent residents only,
+      citizens and|or permanent, speak(s) the|our language,
+      born and raised in america|this|the, born here, not citizens,
+      not a citizen, from another|other country|countries|culture(s),
+      same culture|heritage|background as,
+      our|their|your own culture|people|nationality, old country, visa status`,
     identity: `
       hispanic, latino, latina, latinx, latin, chicano, mexican, puerto rican,
       cuban, dominican, haitian, jamaican, caribbean, brazilian, colombian,
@@ -48,14 +58,26 @@ export default {
       somalia, ethiopia, abroad, overseas, other|another|certain country|countries`,
   },
   patterns: [
+    // "Spanish-speaking renters"
     '@preference|@exclusion|no? @qualifier|non|native{0,2} [@language] speaking|speaker|speakers @person|@area?',
+    // "must speak good English"
     'must? speak|speaks|speaking|understand @word{0,2} [@language]',
     'fluent|perfect|good|unaccented [@language] !@object',
+    // "English is required", "Russian is the main language"
     '[@language] @be? spoken|required|proficiency',
-    '@person @auxiliary|@be|originally|@gerund{0,3} from the? [@country]',
+    '[@language] is the @word? language',
+    // "buyers from India"
+    '@person @auxiliary|@be|originally|@gerund{0,3} from the|western|eastern|northern|southern{0,2} [@country]',
+    // "must be a citizen", "U.S. citizens"
     'must be @word|.{0,5} [citizen|citizens]',
     'u . s . [citizen|citizens]',
-    '@area|@person @word{0,3} [@identity] roots|heritage',
+    // "applicants with accents"
+    '@person with|without an|no? [accent|accents]',
   ],
-  exemptions: ['all|classic|quintessential [american]'],
+  exemptions: [
+    // "an all-American neighborhood"
+    'all|classic|quintessential [american]',
+    // "Our staff speaks Spanish"
+    'staff|team|office|we|host|manager speak|speaks @language? and? [@language]',
+  ],
 };

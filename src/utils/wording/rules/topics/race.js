@@ -5,13 +5,14 @@ export default {
   vocabulary: {
     group: `
       caucasians, asians, african|asian|native americans, american indians,
-      pacific islanders, anglos, minorities, nonwhite(s),
-      non white(s), interracial, biracial, multiracial, mixed race, racially,
+      pacific islanders, anglos, minorities, nonwhite(s), non white(s),
+      interracial, biracial, multiracial, mixed race, racially,
       racial makeup|mix|composition|balance, same|own|one|certain race,
       people|person(s)|families|buyers|residents|tenants|renters of color,
       light|dark|fair|brown|lighter|darker skinned, skin color|tone,
       light|dark|fair|lighter|darker complexion(s)|complexioned|skin,
-      neighbors|people who look like you, your|our|their own kind`,
+      neighbors|people who look like you, your|our|their own kind, racial,
+      people of the same color, white flight, skin colour`,
     identity: `
       white, black, caucasian, asian, african, african|asian|native american,
       afro american|caribbean, pacific islander, indigenous, anglo, anglo saxon,
@@ -20,9 +21,12 @@ export default {
     colorNoun: `whites, blacks`,
   },
   patterns: [
+    // "Whites only"
     'no|only|@exclusion|@preference [@colorNoun]',
     '[@colorNoun] @be? @preferred|@rejected',
+    // "an integrated neighborhood"
     '[integrated|diverse] neighborhood|community|neighbors|population',
+    '@area|street|building @auxiliary|@be|@negation{1,4} [integrated]',
   ],
   exemptions: [],
 };

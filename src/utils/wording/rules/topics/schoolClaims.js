@@ -17,10 +17,11 @@ export default {
       second to none, rank(s), rated, ranked`,
   },
   patterns: [
-    '@schoolPraise @word{0,2} [@school|school]',
+    '@schoolPraise @word{0,2} [@school]',
     '[@school] @word{0,5} @schoolPraise',
     'zoned|feeds for|into|to @word{0,4} [@school]',
     '[test] scores',
+    '@schoolPraise [school] !@object|bus|supplies',
   ],
   exemptions: ['old [school]'],
 };

@@ -10,6 +10,8 @@ export default {
     identity: `gay, queer, lgbt, lgbtq, lgbtqia, lgbt|lgbtq|lgbtqia plus`,
     trait: `straight, hetero`,
   },
-  patterns: ['no|@exclusion [@identity]'],
+  patterns: [
+    '@preference|@exclusion|no? [@identity] !@object|street|friendly|inclusive|welcoming',
+  ],
   exemptions: [],
 };

@@ -5,35 +5,57 @@ export default {
   vocabulary: {
     group: `
       must be employed|working, must work, gainfully|steadily employed,
-      must have|hold a job, must have|hold a steady|stable|regular|salaried job,
+      must have|hold a job,
+      must have|hold a steady|stable|regular|salaried job,
       must have|hold a full time, must have full time|employment,
       working people|professionals|tenants|applicants|individuals|persons only,
       professionals only, unemployed, jobless, on welfare, on the dole,
       welfare recipient(s), earned|employment|wage|job income only,
       only earned|employment|wage income, w 2 income|employees|earners only,
       w2 income|employees|earners only, wage earners only, private pay only,
-      employment is required|mandatory, employment required, handouts`,
-    trait: `employed, salaried`,
+      employment is required|mandatory, employment required, handouts,
+      earn their|your own way, pay their|your own way, work(s) for a living,
+      only w2, only w 2, real job(s), working tenant(s)|applicant(s),
+      employment only, steady|stable|full time employment|job(s) required|only,
+      need(s) a job`,
+    trait: `
+      employed, salaried, self paying|supporting, wage earning, cash paying,
+      unsubsidized, low income`,
     accommodation: `
+      snap, pension(s), benefits, fixed income(s), third party payments|checks,
+      programs, assistance, caseworker(s), housing choice, ssa,
+      retirement income, stipend(s)`,
+    entitlement: `
       section|sec 8|eight, section8, voucher(s), hud, vash, hcv, fheps,
-      cityfheps, hasa, dss, tanf, snap, ebt, food stamps, ssi, ssdi, welfare,
+      cityfheps, hasa, dss, tanf, ebt, food stamps, ssi, ssdi, welfare,
       social security, disability income|benefits|checks|payments, alimony,
-      child|spousal support, unemployment, pension(s), benefits, subsidy,
-      subsidies, subsidized, housing authority, fixed income(s),
+      child|spousal support, unemployment, subsidy, subsidies, subsidized,
+      housing authority,
       public|government|housing|rental|rent|state assistance|aid|program(s),
       assistance program(s), government checks|money|funds|income,
-      third party payments|checks, programs`,
+      public aid|benefits|funds, va benefits, sec . 8,
+      government benefits|subsidies,
+      benefit(s) income|checks|recipients|payments`,
     employment: `
       employment, job(s), wages, salary, paycheck(s), work, employer, w 2, w2`,
   },
   patterns: [
+    // "Rent must be paid from wages"
     'income|rent must|only @word{0,4} from|through|by @word{0,3} [@employment]',
-    'only @word{0,2} income from @word{0,3} [@employment]',
-    '@person @auxiliary{0,2} on|receiving|receive|receives|collecting|relying|rely|relies on? @word? [@accommodation]',
+    // "We require income from work"
+    'only|require|requires|need|needs @word{0,2} income from @word{0,3} [@employment]',
+    // "Tenants with steady paychecks only"
     '@person with @word{1,3} [@employment] only',
     'only @word{0,3} @person with @word{0,3} [@employment]',
+    // "must be currently working"
+    'must|should be @degree? [working|earning]',
+    // "people on benefits"
+    '@person @auxiliary{0,2} on|receiving|receive|receives|collecting|relying|rely|relies on? @word? [@accommodation|@entitlement] !of',
+    // "wages, not benefits", "rather than rely on assistance"
     ', not [@accommodation]',
-    'rather|instead than|of @word? [@accommodation]',
+    '@negative @word{0,2} [@accommodation]',
+    // "ideal for voucher holders"
+    '@preference [@entitlement] @person',
   ],
-  exemptions: ['[@accommodation] @person? @be|@auxiliary{1,3} @welcome'],
+  exemptions: ['parking|meal|breakfast|travel [voucher|vouchers]'],
 };
