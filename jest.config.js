@@ -5,6 +5,8 @@ const PLAIN_NODE_DIRECTORIES = [
 // Tests named *.platform.test.js run under both phone platforms.
 const PLATFORM_TESTS = '\\.platform\\.test\\.js$';
 
+const ANDROID_TESTS = '\\.android\\.test\\.js$';
+
 const transformIgnorePatterns = [
   'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|uuid))',
 ];
@@ -33,8 +35,14 @@ module.exports = {
     },
     createPhoneProject('ios', {
       testRegex: '/__tests__/.*\\.test\\.js$',
-      testPathIgnorePatterns: ['/node_modules/', ...PLAIN_NODE_DIRECTORIES],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        ANDROID_TESTS,
+        ...PLAIN_NODE_DIRECTORIES,
+      ],
     }),
-    createPhoneProject('android', { testRegex: PLATFORM_TESTS }),
+    createPhoneProject('android', {
+      testRegex: [PLATFORM_TESTS, ANDROID_TESTS],
+    }),
   ],
 };

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer as readBuffer } from 'node:stream/consumers';
-import { tryParseJson } from '../../src/services/provider/json.js';
+import { tryParseJson } from '../../src/utils/json.js';
 import { ApiError } from './apiError.js';
 import { selectReport } from './cannedReports.js';
 import { sendJson, writeMessage } from './messageWriter.js';

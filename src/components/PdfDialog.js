@@ -12,7 +12,7 @@ function describeOmissions({ unsupportedCharacters, skippedRoomCount }) {
     const listed = unsupportedCharacters.slice(0, MAX_LISTED_CHARACTER_COUNT);
     const suffix = listed.length < unsupportedCharacters.length ? ' …' : '';
     sentences.push(
-      `The PDF’s font doesn’t have these characters, so a placeholder prints instead: ${listed.join(' ')}${suffix}`,
+      `The PDF’s font doesn’t have these characters, so □ prints instead: ${listed.join(' ')}${suffix}`,
     );
   }
   if (skippedRoomCount > 0) {

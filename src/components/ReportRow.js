@@ -44,42 +44,45 @@ export default function ReportRow({ summary, title, details }) {
 
   return (
     <SwipeToDelete itemId={summary.id} onDelete={handleDelete}>
-      <Card isList>
-        <Touchable
-          label={[title, ...details, ...scoreLabel].join(', ')}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={handleDelete}
-          onLongPress={handleDelete}
-          onPress={() => openScreen(ROUTES.report, { reportId: summary.id })}
-          style={[layout.row, styles.row]}
-        >
-          <Photo
-            uri={summary.photoUri}
-            style={[styles.thumbnail, isCompact && styles.compactThumbnail]}
-          />
-          <View style={layout.fill}>
-            <AppText variant="bodyStrong">{title}</AppText>
-            {details.map(detail => (
-              <AppText
-                key={detail}
-                variant="caption"
-                color="textSecondary"
-                numberOfLines={2}
-              >
-                {detail}
-              </AppText>
-            ))}
-          </View>
-          {summary.isDamaged ? (
-            <IconTile icon="file-alert-outline" tone="danger" />
-          ) : (
-            <ScoreBadge
-              roiScore={summary.roiScore}
-              potential={summary.potential}
+      {isSwiping => (
+        <Card isList>
+          <Touchable
+            label={[title, ...details, ...scoreLabel].join(', ')}
+            disabled={isSwiping}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={handleDelete}
+            onLongPress={handleDelete}
+            onPress={() => openScreen(ROUTES.report, { reportId: summary.id })}
+            style={[layout.row, styles.row]}
+          >
+            <Photo
+              uri={summary.photoUri}
+              style={[styles.thumbnail, isCompact && styles.compactThumbnail]}
             />
-          )}
-        </Touchable>
-      </Card>
+            <View style={layout.fill}>
+              <AppText variant="bodyStrong">{title}</AppText>
+              {details.map(detail => (
+                <AppText
+                  key={detail}
+                  variant="caption"
+                  color="textSecondary"
+                  numberOfLines={2}
+                >
+                  {detail}
+                </AppText>
+              ))}
+            </View>
+            {summary.isDamaged ? (
+              <IconTile icon="file-alert-outline" tone="danger" />
+            ) : (
+              <ScoreBadge
+                roiScore={summary.roiScore}
+                potential={summary.potential}
+              />
+            )}
+          </Touchable>
+        </Card>
+      )}
     </SwipeToDelete>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 
@@ -27,14 +27,21 @@ function DeletePanel() {
 
 const renderDeletePanel = () => <DeletePanel />;
 
-/** A swipe to the left calls onDelete, and the row closes once that settles. */
+/**
+ * A swipe to the left calls onDelete, and the row closes once that settles.
+ * children(isSwiping) renders the row, which must ignore presses while it is true.
+ */
 export default function SwipeToDelete({ itemId, onDelete, children }) {
   const swipeableRef = useRef(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   // FlashList recycles rows, and an open swipe must not pass to another item.
   useEffect(() => {
     const swipeable = swipeableRef.current;
-    return () => swipeable.reset();
+    return () => {
+      swipeable.reset();
+      setIsSwiping(false);
+    };
   }, [itemId]);
 
   async function handleOpen() {
@@ -48,10 +55,12 @@ export default function SwipeToDelete({ itemId, onDelete, children }) {
       testID={`swipe-${itemId}`}
       overshootRight={false}
       renderRightActions={renderDeletePanel}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={handleOpen}
+      onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={styles.container}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }

@@ -3,12 +3,23 @@ import { Pressable, StyleSheet } from 'react-native';
 import { PRESSED_OPACITY, SIZES } from '../constants/theme.js';
 
 /** The base of every control: a role, a label, a 44 point target and a pressed state. */
-export default function Touchable({ label, role = 'button', style, ...props }) {
+export default function Touchable({
+  label,
+  role = 'button',
+  disabled = false,
+  style,
+  ...props
+}) {
   return (
     <Pressable
       role={role}
       aria-label={label}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && !disabled && styles.pressed,
+      ]}
       {...props}
     />
   );

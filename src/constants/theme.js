@@ -5,7 +5,7 @@ const BRAND_COLORS = {
   dangerFill: '#C62828',
   // Text and controls drawn over the gradient, dangerFill or a photo.
   onBrand: '#FFFFFF',
-  onBrandFill: 'rgba(255, 255, 255, 0.18)',
+  onBrandFill: 'rgba(6, 11, 22, 0.24)',
   onBrandTrack: 'rgba(255, 255, 255, 0.3)',
   photoControl: 'rgba(17, 24, 39, 0.76)',
   photoShade: '#0B1220',
@@ -107,6 +107,7 @@ export const RADII = {
 export const SIZES = {
   touchTarget: 44,
   input: 48,
+  formRow: 60,
   mainButton: 52,
   tabBar: 60,
   iconSmall: 16,

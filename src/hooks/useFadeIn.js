@@ -8,13 +8,20 @@ export function useFadeIn() {
   const [opacity] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
-    AccessibilityInfo.isReduceMotionEnabled().then(isReduced =>
-      Animated.timing(opacity, {
-        toValue: 1,
-        duration: isReduced ? 0 : MOTION_DURATION_MS,
-        useNativeDriver: true,
-      }).start(),
-    );
+    let isMounted = true;
+    AccessibilityInfo.isReduceMotionEnabled().then(isReduced => {
+      // The native driver throws when the animated view is gone.
+      if (isMounted) {
+        Animated.timing(opacity, {
+          toValue: 1,
+          duration: isReduced ? 0 : MOTION_DURATION_MS,
+          useNativeDriver: true,
+        }).start();
+      }
+    });
+    return () => {
+      isMounted = false;
+    };
   }, [opacity]);
 
   return opacity;

@@ -40,28 +40,28 @@ function ScoreBar({ roiScore }) {
 export default function ScoreSection({ values: { roiScore, potential } }) {
   return (
     <Card>
-      <View style={[layout.wrappingRow, layout.spread]}>
-        <View
-          accessible
-          aria-label={`Staging ROI score ${roiScore} out of ${MAX_ROI_SCORE}`}
-        >
-          <AppText variant="caption" color="textSecondary">
-            Staging ROI score
-          </AppText>
-          <AppText variant="score">
+      <View>
+        <AppText variant="caption" color="textSecondary">
+          Staging ROI score
+        </AppText>
+        <View style={[layout.wrappingRow, layout.spread]}>
+          <AppText
+            variant="score"
+            aria-label={`${roiScore} out of ${MAX_ROI_SCORE}`}
+          >
             {roiScore}
             <AppText variant="section" color="textSecondary">
               {` / ${MAX_ROI_SCORE}`}
             </AppText>
           </AppText>
+          {potential && (
+            <Pill
+              text={`${potential} Impact`}
+              icon={POTENTIAL_ICONS[potential]}
+              tone={LEVEL_TONES[potential]}
+            />
+          )}
         </View>
-        {potential && (
-          <Pill
-            text={`${potential} Impact`}
-            icon={POTENTIAL_ICONS[potential]}
-            tone={LEVEL_TONES[potential]}
-          />
-        )}
       </View>
       <ScoreBar roiScore={roiScore} />
       <AppText variant="caption" color="textSecondary">

@@ -92,7 +92,11 @@ export default function Selector({ field, label, icon, optionLabels }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.lg },
+  row: {
+    minHeight: SIZES.formRow,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
   pressed: { opacity: PRESSED_OPACITY },
   // TalkBack skips a view whose opacity is exactly 0.
   invisiblePicker: {

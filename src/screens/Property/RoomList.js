@@ -30,10 +30,7 @@ export default function RoomList({ rankedRooms, supersededCount }) {
           A room that you ran again counts once, with its newest report.
         </AppText>
       )}
-      <SectionHeading
-        icon="sort-numeric-descending"
-        title="Stage in this order"
-      />
+      <SectionHeading icon="format-list-numbered" title="Stage in this order" />
     </View>
   );
   return (

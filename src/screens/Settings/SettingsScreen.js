@@ -34,12 +34,12 @@ export default function SettingsScreen({ navigation, route }) {
 
   const footer = (
     <>
-      <Button title="Save" onPress={handleSave} />
       {form.hasChanges && (
         <AppText variant="caption" color="textSecondary" isCentered>
           You have unsaved changes
         </AppText>
       )}
+      <Button title="Save" onPress={handleSave} />
     </>
   );
 

@@ -1,4 +1,4 @@
-import { tryParseJson } from './json.js';
+import { tryParseJson } from '../../utils/json.js';
 
 const ERROR_KIND_BY_STATUS = new Map([
   [401, 'invalidKey'],

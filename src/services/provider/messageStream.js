@@ -1,6 +1,6 @@
 import { createParser } from 'eventsource-parser';
 import { classifyStreamError } from './errorClassification.js';
-import { tryParseJson } from './json.js';
+import { tryParseJson } from '../../utils/json.js';
 
 /**
  * Accumulates a Messages API event stream into `message`. `message.text` is the

@@ -1,6 +1,6 @@
 import { Allow, parse } from 'partial-json';
 import { PALETTE_COLOR_COUNT } from '../../constants/limits.js';
-import { isJsonObject } from './json.js';
+import { isJsonObject } from '../../utils/json.js';
 import { normalizeReport } from './reportNormalization.js';
 import { hexSchema, roiScoreSchema } from './reportSchema.js';
 

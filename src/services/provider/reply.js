@@ -1,5 +1,5 @@
 import { derivePotential } from '../../utils/score.js';
-import { tryParseJson } from './json.js';
+import { tryParseJson } from '../../utils/json.js';
 import { ReportError } from './reportError.js';
 import { normalizeReport } from './reportNormalization.js';
 import { reportSchema } from './reportSchema.js';

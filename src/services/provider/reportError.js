@@ -4,7 +4,7 @@
  */
 export class ReportError extends Error {
   constructor(errorKind) {
-    super(`Provider request failed with errorKind "${errorKind}"`);
+    super(`Report request failed with errorKind "${errorKind}"`);
     this.name = 'ReportError';
     this.errorKind = errorKind;
   }

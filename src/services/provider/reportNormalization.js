@@ -1,5 +1,5 @@
 import { LEVELS } from '../../constants/options.js';
-import { isJsonObject } from './json.js';
+import { isJsonObject } from '../../utils/json.js';
 
 const DEFAULT_PRIORITY = 'Medium';
 

@@ -2,7 +2,7 @@ import { ignoreError } from '../../utils/promises.js';
 import { splitIntoBatches } from './keyBatches.js';
 import { isValidListEntry, parseListEntry } from './reportRecord.js';
 import { getRecordKey, listRecordIds, REPORT_LIST_KEY } from './storageKeys.js';
-import { parseStoredObject } from './storedJson.js';
+import { parseJsonObject } from '../../utils/json.js';
 
 // In memory the list is a Map from report id to list entry. A corrupt record
 // maps to null, so that it keeps its photo and can be shown and deleted.
@@ -17,8 +17,9 @@ export async function writeReportList(keyValueStore, reportList) {
 
 /** Reads the list and reconciles it with the record keys. Rejects if any read fails. */
 export async function readReportList(keyValueStore) {
-  const storedList =
-    parseStoredObject(await keyValueStore.getItem(REPORT_LIST_KEY)) ?? {};
+  const storedList = parseJsonObject(
+    await keyValueStore.getItem(REPORT_LIST_KEY),
+  );
   const recordIds = await listRecordIds(keyValueStore);
 
   const reportList = new Map();

@@ -5,7 +5,7 @@ import {
   LISTING_TYPE_LABELS,
   ROOM_TYPE_LABELS,
 } from '../../constants/options.js';
-import { parseStoredObject } from './storedJson.js';
+import { parseJsonObject } from '../../utils/json.js';
 
 const text = string().defined();
 
@@ -62,13 +62,13 @@ export function isValidListEntry(entry) {
 
 /** Returns the list entry for the record in storedText, or null if it is corrupt. */
 export function parseListEntry(storedText) {
-  const entry = createListEntry(parseStoredObject(storedText) ?? {});
+  const entry = createListEntry(parseJsonObject(storedText));
   return isValidListEntry(entry) ? entry : null;
 }
 
 /** Returns the record in storedText, or null if it is corrupt. */
 export function parseRecord(storedText) {
-  const record = parseStoredObject(storedText) ?? {};
+  const record = parseJsonObject(storedText);
   const isValid =
     isValidListEntry(createListEntry(record)) &&
     recordBodySchema.isValidSync(record);

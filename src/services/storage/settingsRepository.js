@@ -1,7 +1,7 @@
 import { DEFAULT_MODEL_ID, MODELS } from '../../constants/models.js';
 import { ensureFormatVersion } from './formatVersion.js';
 import { SETTINGS_KEY } from './storageKeys.js';
-import { parseStoredObject } from './storedJson.js';
+import { parseJsonObject } from '../../utils/json.js';
 
 function getText(value) {
   return typeof value === 'string' ? value : '';
@@ -11,13 +11,11 @@ export function createSettingsRepository(keyValueStore) {
   return {
     async readSettings() {
       await ensureFormatVersion(keyValueStore);
-      const stored = parseStoredObject(
-        await keyValueStore.getItem(SETTINGS_KEY),
-      );
-      const isOfferedModel = MODELS.some(({ id }) => id === stored?.modelId);
+      const stored = parseJsonObject(await keyValueStore.getItem(SETTINGS_KEY));
+      const isOfferedModel = MODELS.some(({ id }) => id === stored.modelId);
       return {
-        agentName: getText(stored?.agentName),
-        agency: getText(stored?.agency),
+        agentName: getText(stored.agentName),
+        agency: getText(stored.agency),
         modelId: isOfferedModel ? stored.modelId : DEFAULT_MODEL_ID,
       };
     },

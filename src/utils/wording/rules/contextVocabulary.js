@@ -195,5 +195,5 @@ export const CONTEXT_VOCABULARY = {
     value(s), prefer(s), occupies, free, oriented, minded, focused, centered,
     maximum, max, limit, complex, pad, atmosphere, environment, 's, soon,
     someday, yet, together, already, would, relocating, member(s), buyer(s),
-    type, filled`,
+    type, filled, rent(s), lease(s), move(s), take(s), occupy`,
 };

@@ -58,5 +58,6 @@ export const OBJECT_VOCABULARY = {
     two man, baby changing, and sons, senior friendly, all white building,
     leap of faith, church of god|christ, old friends,
     senior executive(s)|manager(s), single minded, parents 's retreat,
-    lady 's slipper|mantle, guy wire(s)`,
+    lady 's slipper|mantle, guy wire(s), box elder(s),
+    blind corner|spot|curve, the blind corner|spot|curve`,
 };

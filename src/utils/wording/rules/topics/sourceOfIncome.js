@@ -42,6 +42,10 @@ export default {
   patterns: [
     // "Rent must be paid from wages"
     'income|rent must|only @word{0,4} from|through|by @word{0,3} [@employment]',
+    // "Rent has to be paid from your wages"
+    'income|rent has|needs to @word{0,3} from|through|by @word{0,3} [@employment]',
+    // "Only applicants who earn a paycheck"
+    'only @person who earn|draw|have|hold @word{0,3} [@employment]',
     // "We require income from work"
     'only|require|requires|need|needs @word{0,2} income from @word{0,3} [@employment]',
     // "Tenants with steady paychecks only"

@@ -10,3 +10,9 @@ export function tryParseJson(text) {
 export function isJsonObject(value) {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
+
+/** Returns the object that text encodes, or {} if text is null or anything else. */
+export function parseJsonObject(text) {
+  const value = tryParseJson(text);
+  return isJsonObject(value) ? value : {};
+}
