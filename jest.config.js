@@ -8,7 +8,7 @@ const PLATFORM_TESTS = '\\.platform\\.test\\.js$';
 const ANDROID_TESTS = '\\.android\\.test\\.js$';
 
 const transformIgnorePatterns = [
-  'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|uuid))',
+  'node_modules/(?!(@?react-native|@react-navigation|@shopify/flash-list|jspdf|uuid))',
 ];
 
 function createPhoneProject(platform, testOptions) {

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import * as wordingCheck from '../src/utils/wordingCheck.js';
-import { press, pressRow, renderWithServices } from './support/renderApp.js';
+import {
+  press,
+  pressRow,
+  renderWithServices,
+  runAndSettle,
+} from './support/renderApp.js';
 import { createReport } from './support/reports.js';
 import {
   createTestServices,
@@ -26,6 +32,25 @@ test('an unreadable keystore asks for the key again', async () => {
   await renderWithServices(services);
 
   expect(screen.getByText(/saved key couldn’t be read/)).toBeVisible();
+});
+
+test('a keystore that was locked at launch is read when the app becomes active', async () => {
+  failOnce(services.keystore, 'readApiKey');
+  await renderWithServices(services);
+  await runAndSettle(() =>
+    AppState.addEventListener.mock.lastCall[1]('active'),
+  );
+
+  expect(screen.queryByText('An API key is required')).toBeNull();
+});
+
+test('a toast does not follow the agent to another tab', async () => {
+  await renderWithServices(services);
+  await press('Settings');
+  await press('Save');
+  await press('New');
+
+  expect(screen.queryByText('Settings saved')).toBeNull();
 });
 
 test('data of a newer format asks for an update', async () => {

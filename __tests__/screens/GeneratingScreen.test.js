@@ -189,6 +189,13 @@ describe('after a failure', () => {
     });
   });
 
+  test('a photo with no room leads straight to the gallery', async () => {
+    const { photoPicker } = await failWith('notARoom');
+    await press('Choose another photo');
+
+    expect(photoPicker.pickPhoto).toHaveBeenCalledTimes(2);
+  });
+
   test('missing credit links to the billing page', async () => {
     const { systemLinks } = await failWith('noCredit');
     await press('Add credit');

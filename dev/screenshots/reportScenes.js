@@ -44,6 +44,20 @@ export const REPORT_SCENES = {
     await capture('generating-retry');
   },
 
+  async renderingError(app, capture) {
+    await app.saveSettings();
+    await app.fillForm();
+    await app.page.evaluate(() => {
+      // React logs the injected error, which is not a problem to report.
+      console.error = () => {};
+      window.preview.services.reportClient.generateReport = ({ onProgress }) =>
+        new Promise(() => onProgress({ partialReport: null }));
+    });
+    await app.tap('Generate');
+    await app.waitForText('Something went wrong');
+    await capture('recovery');
+  },
+
   async errors(app, capture) {
     await app.saveSettings();
     await app.fillForm({ photo: 'kitchen.jpg', roomType: 'kitchen' });

@@ -7,8 +7,13 @@ import AppText from './AppText.js';
 import Card from './Card.js';
 import EqualRow from './EqualRow.js';
 
+const LONG_AMOUNT_LENGTH = '$99,999'.length;
+
 function BudgetTile({ label, amountUsd, isHighlighted = false }) {
-  const isCompact = useIsCompact();
+  const amount = amountUsd === undefined ? '…' : formatUsd(amountUsd);
+  const [regularVariant, longVariant] = useIsCompact()
+    ? ['heading', 'section']
+    : ['title', 'heading'];
   return (
     <Card
       accessible
@@ -22,12 +27,14 @@ function BudgetTile({ label, amountUsd, isHighlighted = false }) {
         {label}
       </AppText>
       <AppText
-        variant={isCompact ? 'heading' : 'title'}
+        variant={
+          amount.length > LONG_AMOUNT_LENGTH ? longVariant : regularVariant
+        }
         color={isHighlighted ? 'accent' : 'textPrimary'}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        {amountUsd === undefined ? '…' : formatUsd(amountUsd)}
+        {amount}
       </AppText>
     </Card>
   );

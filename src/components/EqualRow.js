@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../constants/theme.js';
 
-const MIN_CELL_WIDTH = 116;
+const MIN_CELL_WIDTH = 104;
 
 /** Gives its children equal widths, and stacks them when large text needs the room. */
 export default function EqualRow({ children }) {

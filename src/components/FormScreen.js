@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useCallback, useEffect, useImperativeHandle, useRef } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
 
 import { SPACING } from '../constants/theme.js';
@@ -22,7 +22,7 @@ export default function FormScreen({ title, subtitle, footer, ref, children }) {
     },
   }));
 
-  useEffect(() => {
+  const revealFocusedField = useCallback(() => {
     if (isKeyboardVisible) {
       TextInput.State.currentlyFocusedInput()?.measureLayout(
         contentRef.current,
@@ -31,6 +31,9 @@ export default function FormScreen({ title, subtitle, footer, ref, children }) {
       );
     }
   }, [isKeyboardVisible]);
+
+  // The scroll view can shrink before or after the keyboard event, so both reveal the field.
+  useEffect(revealFocusedField, [revealFocusedField]);
 
   return (
     <Screen
@@ -44,7 +47,11 @@ export default function FormScreen({ title, subtitle, footer, ref, children }) {
       }
       footer={footer}
     >
-      <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scrollRef}
+        onLayout={revealFocusedField}
+        keyboardShouldPersistTaps="handled"
+      >
         <View ref={contentRef} collapsable={false} style={layout.content}>
           {children}
         </View>

@@ -61,9 +61,9 @@ export default function ReportRow({ summary, title, details }) {
             />
             <View style={layout.fill}>
               <AppText variant="bodyStrong">{title}</AppText>
-              {details.map(detail => (
+              {details.map((detail, index) => (
                 <AppText
-                  key={detail}
+                  key={index}
                   variant="caption"
                   color="textSecondary"
                   numberOfLines={2}
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     height: SIZES.thumbnailHeight,
     borderRadius: RADII.tile,
   },
-  compactThumbnail: { width: SIZES.thumbnailHeight - SPACING.md },
+  compactThumbnail: { width: SIZES.compactThumbnail },
   badge: {
     minWidth: SIZES.touchTarget,
     padding: SPACING.xs,

@@ -1,8 +1,6 @@
-import { useEffect } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { RADII, SHADOWS, SPACING } from '../constants/theme.js';
-import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useFadeIn } from '../hooks/useFadeIn.js';
 import { useToastStore } from '../hooks/useStores.js';
 import { useTheme } from '../hooks/useTheme.js';
@@ -10,20 +8,9 @@ import AppText from './AppText.js';
 import Icon from './Icon.js';
 import layout from './layout.js';
 
-const SUCCESS_DURATION_MS = 2500;
-const ERROR_DURATION_MS = 6000;
-
 function ToastMessage({ message, isError }) {
   const backgroundColor = useTheme().inverseBackground;
-  const hideToast = useToastStore(state => state.hideToast);
   const opacity = useFadeIn();
-  useAnnouncement(message);
-
-  useEffect(() => {
-    const durationMs = isError ? ERROR_DURATION_MS : SUCCESS_DURATION_MS;
-    const timer = setTimeout(hideToast, durationMs);
-    return () => clearTimeout(timer);
-  }, [hideToast, isError]);
 
   return (
     <Animated.View

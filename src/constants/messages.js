@@ -50,7 +50,12 @@ export const ERROR_MESSAGES = {
   notARoom: {
     icon: 'image-search-outline',
     heading: "This photo doesn't look like a room",
-    advice: 'Go back and choose a wide shot of one room or patio.',
+    advice: 'A wide shot of one room or patio works best.',
+    fix: {
+      label: 'Choose another photo',
+      routeName: ROUTES.newReport,
+      shouldPickPhoto: true,
+    },
   },
   connectionLost: {
     icon: 'access-point-network-off',
@@ -107,7 +112,7 @@ export const ERROR_MESSAGES = {
   reportLimit: {
     icon: 'archive-alert-outline',
     heading: 'History is full',
-    advice: `StageBrief holds ${MAX_REPORT_COUNT.toLocaleString('en-US')} reports, so nothing was sent. Delete one you no longer need to make room.`,
+    advice: `StageBrief holds ${MAX_REPORT_COUNT.toLocaleString('en-US')} reports, so nothing was sent. Delete an old report to make room.`,
     fix: HISTORY_FIX,
   },
   saveFailed: {
@@ -136,7 +141,7 @@ export const ERROR_MESSAGES = {
   unexpected: {
     icon: 'alert-circle-outline',
     heading: 'Something went wrong',
-    advice: 'Your saved reports are safe. Try again to carry on.',
+    advice: 'Your saved reports are safe. Try again to continue.',
   },
 };
 

@@ -119,6 +119,7 @@ export const SIZES = {
   menuWidth: 232,
   thumbnailWidth: 96,
   thumbnailHeight: 78,
+  compactThumbnail: 64,
   compactScreenWidth: 360,
   dialogWidth: 400,
   readableColumn: 640,

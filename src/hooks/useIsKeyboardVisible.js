@@ -1,8 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+/** Always false on a screen that is mounted but not in front. */
 export function useIsKeyboardVisible() {
   const [isVisible, setIsVisible] = useState(false);
+  const isFocused = useIsFocused();
 
   useEffect(() => {
     const subscriptions = [
@@ -12,5 +15,5 @@ export function useIsKeyboardVisible() {
     return () => subscriptions.forEach(subscription => subscription.remove());
   }, []);
 
-  return isVisible;
+  return isVisible && isFocused;
 }

@@ -2,6 +2,8 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 
 import ConfirmDialog from '../components/ConfirmDialog.js';
 import RecoveryScreen from '../components/RecoveryScreen.js';
+import ToastTimer from '../components/ToastTimer.js';
+import { useAppStateChange } from '../hooks/useAppStateChange.js';
 import { useSettingsStore } from '../hooks/useStores.js';
 import { useTheme } from '../hooks/useTheme.js';
 import TabNavigator from './TabNavigator.js';
@@ -11,6 +13,14 @@ export default function RootNavigator() {
   const status = useSettingsStore(state => state.status);
   const errorKind = useSettingsStore(state => state.errorKind);
   const loadSettings = useSettingsStore(state => state.loadSettings);
+  const retryUnreadableApiKey = useSettingsStore(
+    state => state.retryUnreadableApiKey,
+  );
+
+  // iOS can start the app while the phone is locked, when the keychain is unreadable.
+  useAppStateChange(
+    appState => appState === 'active' && retryUnreadableApiKey(),
+  );
 
   // The bare background continues the launch screen until the key is known.
   if (status === 'loading') {
@@ -32,6 +42,7 @@ export default function RootNavigator() {
     <NavigationContainer theme={theme}>
       <TabNavigator />
       <ConfirmDialog />
+      <ToastTimer />
     </NavigationContainer>
   );
 }

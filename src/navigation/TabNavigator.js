@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { ROUTES } from '../constants/routes.js';
-import { useReportsStore } from '../hooks/useStores.js';
+import { useReportsStore, useToastStore } from '../hooks/useStores.js';
 import GeneratingScreen from '../screens/Generating/GeneratingScreen.js';
 import HistoryScreen from '../screens/History/HistoryScreen.js';
 import NewReportScreen from '../screens/NewReport/NewReportScreen.js';
@@ -31,6 +31,7 @@ const renderWhileFocused = ({ children }) => (
 export default function TabNavigator() {
   const screenOptions = useScreenOptions();
   const loadSummaries = useReportsStore(state => state.loadSummaries);
+  const hideToast = useToastStore(state => state.hideToast);
 
   // Starts after the first screen has rendered, so History never delays launch.
   useEffect(() => {
@@ -38,7 +39,10 @@ export default function TabNavigator() {
   }, [loadSummaries]);
 
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
+    <Tab.Navigator
+      screenOptions={screenOptions}
+      screenListeners={{ tabPress: hideToast }}
+    >
       <Tab.Screen
         name={ROUTES.newReport}
         component={NewReportScreen}

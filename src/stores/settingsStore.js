@@ -43,6 +43,12 @@ export function createSettingsStore({
         }
       },
 
+      async retryUnreadableApiKey() {
+        if (get().isApiKeyUnreadable) {
+          await loadApiKey();
+        }
+      },
+
       /** changes holds any of agentName, agency and modelId. */
       updateSettings: changes =>
         enqueue(async () => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
+import EqualRow from '../../components/EqualRow.js';
 import ErrorCard from '../../components/ErrorCard.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
@@ -11,7 +12,7 @@ import {
   PRICE_RANGE_LABELS,
   ROOM_TYPE_LABELS,
 } from '../../constants/options.js';
-import { useGenerationStore } from '../../hooks/useStores.js';
+import { useFormStore, useGenerationStore } from '../../hooks/useStores.js';
 import { useSystemActions } from '../../hooks/useSystemActions.js';
 import { joinDetails } from '../../utils/format.js';
 import JobThumbnail from './JobThumbnail.js';
@@ -19,11 +20,32 @@ import JobThumbnail from './JobThumbnail.js';
 export default function GenerationFailure({ onBack }) {
   const navigation = useNavigation();
   const { errorKind, input, generateReport } = useGenerationStore();
+  const pickPhoto = useFormStore(state => state.pickPhoto);
   const { openUrl } = useSystemActions();
   const { fix } = ERROR_MESSAGES[errorKind];
 
-  const openFix = () =>
-    fix.url ? openUrl(fix.url) : navigation.navigate(fix.routeName, fix.params);
+  function openFix() {
+    if (fix.url) {
+      openUrl(fix.url);
+    } else {
+      navigation.navigate(fix.routeName, fix.params);
+    }
+    if (fix.shouldPickPhoto) {
+      pickPhoto();
+    }
+  }
+
+  const retryButton = (
+    <Button
+      title="Retry"
+      icon="refresh"
+      variant={fix ? 'secondary' : 'primary'}
+      onPress={generateReport}
+    />
+  );
+  const backButton = (
+    <Button title="Back" variant="secondary" onPress={onBack} />
+  );
 
   return (
     <Screen
@@ -39,20 +61,24 @@ export default function GenerationFailure({ onBack }) {
       }
     >
       <ErrorCard errorKind={errorKind}>
-        {fix && (
-          <Button
-            title={fix.label}
-            icon={fix.url && 'open-in-new'}
-            onPress={openFix}
-          />
+        {fix ? (
+          <>
+            <Button
+              title={fix.label}
+              icon={fix.url && 'open-in-new'}
+              onPress={openFix}
+            />
+            <EqualRow>
+              {backButton}
+              {retryButton}
+            </EqualRow>
+          </>
+        ) : (
+          <>
+            {retryButton}
+            {backButton}
+          </>
         )}
-        <Button
-          title="Retry"
-          icon="refresh"
-          variant={fix ? 'secondary' : 'primary'}
-          onPress={generateReport}
-        />
-        <Button title="Back" variant="secondary" onPress={onBack} />
         <AppText variant="caption" color="textSecondary" isCentered>
           Your photo and choices are kept.
         </AppText>

@@ -2,13 +2,20 @@ import { StyleSheet } from 'react-native';
 
 import Photo from '../../components/Photo.js';
 import { RADII, SIZES } from '../../constants/theme.js';
+import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { useGenerationStore } from '../../hooks/useStores.js';
 import { useTheme } from '../../hooks/useTheme.js';
 
 export default function JobThumbnail() {
   const uri = useGenerationStore(job => job.input.photo.uri);
   const borderColor = useTheme().onBrand;
-  return <Photo uri={uri} style={[styles.thumbnail, { borderColor }]} />;
+  const isCompact = useIsCompact();
+  return (
+    <Photo
+      uri={uri}
+      style={[styles.thumbnail, isCompact && styles.compact, { borderColor }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -18,4 +25,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.input,
   },
+  compact: { width: SIZES.compactThumbnail, height: SIZES.compactThumbnail },
 });

@@ -3,41 +3,14 @@ import { memo, useEffect, useMemo } from 'react';
 import Button from '../../components/Button.js';
 import EmptyState from '../../components/EmptyState.js';
 import ReportList from '../../components/ReportList.js';
-import ReportRow from '../../components/ReportRow.js';
-import {
-  LISTING_TYPE_LABELS,
-  ROOM_TYPE_LABELS,
-} from '../../constants/options.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useReportsStore } from '../../hooks/useStores.js';
-import { formatCount, formatDate, joinDetails } from '../../utils/format.js';
+import { formatCount } from '../../utils/format.js';
 import { createSummarySearch } from '../../utils/search.js';
+import HistoryRow from './HistoryRow.js';
 import PropertyStrip from './PropertyStrip.js';
 
-function renderRow({ item: summary }) {
-  if (summary.isDamaged) {
-    return (
-      <ReportRow
-        summary={summary}
-        title="Damaged report"
-        details={['It can’t be opened.']}
-      />
-    );
-  }
-  return (
-    <ReportRow
-      summary={summary}
-      title={ROOM_TYPE_LABELS[summary.roomType]}
-      details={[
-        joinDetails(
-          LISTING_TYPE_LABELS[summary.listingType],
-          summary.propertyName,
-        ),
-        formatDate(summary.createdAt),
-      ]}
-    />
-  );
-}
+const renderRow = ({ item }) => <HistoryRow summary={item} />;
 
 function selectPropertiesOf(matches, properties) {
   const matchSet = new Set(matches);

@@ -10,6 +10,7 @@ import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import TextField from '../../components/TextField.js';
 import { ROUTES } from '../../constants/routes.js';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useGenerationStore, useReportsStore } from '../../hooks/useStores.js';
 import { formatCount, joinDetails } from '../../utils/format.js';
 import HistoryList from './HistoryList.js';
@@ -30,6 +31,7 @@ export default function HistoryScreen({ navigation }) {
   const [query, setQuery] = useState('');
   // The list follows a moment later, so that a keystroke never waits for it.
   const deferredQuery = useDeferredValue(query);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const clearQuery = useCallback(() => setQuery(''), []);
   const hasReports = reports.status === 'ready' && reports.summaries.length > 0;
 
@@ -50,6 +52,7 @@ export default function HistoryScreen({ navigation }) {
   const header = (
     <ScreenHeader
       title="History"
+      isCollapsed={isKeyboardVisible && hasReports}
       subtitle={
         hasReports ? describeCounts(reports) : 'Saved on this phone only.'
       }

@@ -15,6 +15,7 @@ import { useTheme } from '../../hooks/useTheme.js';
 import { formatDate, joinDetails } from '../../utils/format.js';
 
 const DEFAULT_TITLE = 'Staging report';
+const LONG_TITLE_LENGTH = 36;
 
 export function getReportTitle(report) {
   return report.propertyName || DEFAULT_TITLE;
@@ -23,6 +24,7 @@ export function getReportTitle(report) {
 /** The photo, and the curved sheet over its lower edge with the title and chips. */
 export default function ReportTitle({ report, photoHeight, onLayout }) {
   const backgroundColor = useTheme().background;
+  const title = getReportTitle(report);
   const roomLabel = ROOM_TYPE_LABELS[report.roomType];
 
   return (
@@ -38,8 +40,11 @@ export default function ReportTitle({ report, photoHeight, onLayout }) {
       <View style={[styles.sheet, { backgroundColor }]}>
         <View style={layout.content}>
           <View>
-            <AppText role="heading" variant="title">
-              {getReportTitle(report)}
+            <AppText
+              role="heading"
+              variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+            >
+              {title}
             </AppText>
             <AppText variant="caption" color="textSecondary">
               {joinDetails(

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 
 import { useReportsStore } from '../../hooks/useStores.js';
 
@@ -10,7 +10,10 @@ export function useStoredReport(reportId) {
   const reloadReport = useCallback(async () => {
     try {
       const report = await getReport(reportId);
-      setResult(report ? { report } : { errorKind: 'damagedReport' });
+      // A transition splits the render of the nine sections into short tasks.
+      startTransition(() =>
+        setResult(report ? { report } : { errorKind: 'damagedReport' }),
+      );
     } catch (error) {
       setResult({ errorKind: error.errorKind ?? 'storageUnavailable' });
     }

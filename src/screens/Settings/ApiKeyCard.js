@@ -64,7 +64,7 @@ export default function ApiKeyCard({ form }) {
         <KeyTestFailure errorKind={keyTest.errorKind} />
       )}
       <AppText variant="caption" color="textSecondary">
-        Anthropic bills you directly for what you use.
+        Anthropic bills you directly for usage.
       </AppText>
       <Button
         title="Test Key"

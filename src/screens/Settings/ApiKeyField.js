@@ -1,24 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import IconButton from '../../components/IconButton.js';
 import TextField from '../../components/TextField.js';
+import { useAppStateChange } from '../../hooks/useAppStateChange.js';
 
 export default function ApiKeyField(fieldProps) {
   const [isVisible, setIsVisible] = useState(false);
+  const maskKey = useCallback(() => setIsVisible(false), []);
 
   // The key is masked again when the agent leaves Settings or the app.
-  useFocusEffect(
-    useCallback(() => {
-      const maskKey = () => setIsVisible(false);
-      const subscription = AppState.addEventListener('change', maskKey);
-      return () => {
-        subscription.remove();
-        maskKey();
-      };
-    }, []),
-  );
+  useFocusEffect(useCallback(() => maskKey, [maskKey]));
+  useAppStateChange(maskKey);
 
   // Android keyboards learn from any text field that is not a password field.
   const isVisiblePassword = isVisible && Platform.OS === 'android';
