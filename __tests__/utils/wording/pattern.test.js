@@ -32,6 +32,8 @@ test.each([
   ['the longest repetition', '@word{0,2} [den]', 'a b c den', 'b c den'],
   ['a positive assertion', '[den] =door', 'den door', 'den'],
   ['a negative assertion', '[den] !door', 'den wall', 'den'],
+  ['a required sentence term', '[den] ~big', 'big, bright den', 'den'],
+  ['an excluded term in another sentence', '[den] ^big', 'Big. A den', 'den'],
 ])('matches %s', (_name, source, text, expectedWords) => {
   expect(findMatchedWords(source, text)).toBe(expectedWords);
 });
@@ -42,6 +44,8 @@ test.each([
   ['a failed negative assertion', '!no [den]', 'no den'],
   ['a gap across a negation', 'is @word{0,2} [den]', "is isn't a den"],
   ['a gap across a sentence end', 'big @word{0,2} [den]', 'big! A den'],
+  ['a required term in another sentence', '[den] ~big', 'A den. Big'],
+  ['an excluded sentence term', '[den] ^@room', 'a den'],
 ])('rejects %s', (_name, source, text) => {
   expect(findMatchedWords(source, text)).toBeNull();
 });

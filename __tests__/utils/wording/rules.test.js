@@ -6,6 +6,7 @@ const BUILT_IN_LIST_NAMES = [
   '@negation',
   '@number',
   '@adultAge',
+  '@year',
   '@gerund',
 ];
 

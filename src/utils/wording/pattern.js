@@ -8,13 +8,15 @@
 //   a{1,3}    one to three repetitions
 //   =a        a is adjacent here, but stays outside the match
 //   !a        a is not adjacent here
+//   ~a        the anchor's sentence contains a
+//   ^a        the anchor's sentence does not contain a
 //
 // Every repetition is bounded, so the work for one anchor does not depend on
 // the length of the text.
 
 import { followTerms } from './termGraph.js';
 
-const ELEMENT_SYNTAX = /^([=!])?([^=!?{}[\]]+)(?:(\?)|\{(\d+),(\d+)\})?$/;
+const ELEMENT_SYNTAX = /^([=!~^])?([^=!~^?{}[\]]+)(?:(\?)|\{(\d+),(\d+)\})?$/;
 const PATTERN_SYNTAX = /^([^[\]]*)\[([^[\]\s]+)\]([^[\]]*)$/;
 
 function parseElement(source) {
@@ -31,21 +33,44 @@ function parseElement(source) {
   };
 }
 
-function parseElements(source) {
-  return source.split(/\s+/).filter(Boolean).map(parseElement);
+// Patterns repeat most elements, so each distinct source is parsed once.
+const elementsBySource = new Map();
+
+function getElement(source) {
+  if (!elementsBySource.has(source)) {
+    elementsBySource.set(source, parseElement(source));
+  }
+  return elementsBySource.get(source);
 }
 
-/** Parses source into its anchor names and the elements on each side, nearest first. */
+function parseElements(source) {
+  return source.split(/\s+/).filter(Boolean).map(getElement);
+}
+
+function isSentenceCondition({ assertion }) {
+  return assertion === '~' || assertion === '^';
+}
+
+function isPositional(element) {
+  return !isSentenceCondition(element);
+}
+
+/** Parses source into its anchor names, its sentence conditions and the elements on each side, nearest first. */
 export function parsePattern(source) {
   const match = PATTERN_SYNTAX.exec(source);
   if (!match) {
     throw new SyntaxError(`Pattern "${source}" must have exactly one anchor.`);
   }
   const [, before, anchor, after] = match;
+  const elementsBefore = parseElements(before).reverse();
+  const elementsAfter = parseElements(after);
   return {
     anchorNames: anchor.split('|'),
-    elementsBefore: parseElements(before).reverse(),
-    elementsAfter: parseElements(after),
+    conditions: [...elementsBefore, ...elementsAfter].filter(
+      isSentenceCondition,
+    ),
+    elementsBefore: elementsBefore.filter(isPositional),
+    elementsAfter: elementsAfter.filter(isPositional),
   };
 }
 
@@ -77,14 +102,30 @@ function matchElements(position, elements, direction) {
   return positions;
 }
 
+function matchCondition({ names, assertion }, termCounts) {
+  for (const name of names) {
+    if (termCounts.get(name) > 0) {
+      return assertion === '~';
+    }
+  }
+  return assertion === '^';
+}
+
 /** Returns the longest token range { start, end } that pattern matches around anchor, or null. */
-export function matchPattern(pattern, anchor, { forward, backward }) {
+export function matchPattern(pattern, anchor, graph) {
+  const { forward, backward, sentenceTermCounts } = graph;
   const ends = matchElements(anchor.end, pattern.elementsAfter, forward);
   if (ends.length === 0) {
     return null;
   }
   const starts = matchElements(anchor.start, pattern.elementsBefore, backward);
-  if (starts.length === 0) {
+  const termCounts = sentenceTermCounts[anchor.start];
+  if (
+    starts.length === 0 ||
+    !pattern.conditions.every(condition =>
+      matchCondition(condition, termCounts),
+    )
+  ) {
     return null;
   }
   return { start: Math.min(...starts), end: Math.max(...ends) };

@@ -14,7 +14,8 @@ function indexPatterns(listName) {
       const pattern = { ...parsePattern(source), topic: ruleSet.topic };
       for (const name of pattern.anchorNames) {
         const patterns = patternsByAnchor.get(name) ?? [];
-        patternsByAnchor.set(name, [...patterns, pattern]);
+        patterns.push(pattern);
+        patternsByAnchor.set(name, patterns);
       }
     }
   }

@@ -1,4 +1,4 @@
-const SENTENCE_END = '.';
+export const SENTENCE_END = '.';
 const CLAUSE_END = ',';
 
 const LETTER = '[\\u0300-\\u036f\\u00c0-\\u00d6\\u00d8-\\u024f\\da-z]';

@@ -6,11 +6,14 @@ const NEGATIONS = new Set(['no', 'not', 'never', 'nor', 'neither', 'without']);
 const WORD_SHAPES = [
   { name: '@number', expression: /^\d[\d.,]*$/ },
   { name: '@adultAge', expression: /^(?:1[89]|[2-9]\d)$/ },
+  { name: '@year', expression: /^(?:1[6-9]|20)\d\ds?$/ },
   { name: '@gerund', expression: /[a-z]{2}ing$/ },
 ];
 
-function createNode() {
-  return { children: new Map(), labels: [] };
+// A node keeps the phrases that pass through it in pendingPhrases until a
+// lookup reaches it, so a call builds only the branches that its text uses.
+function createNode(depth) {
+  return { depth, children: null, labels: [], pendingPhrases: [] };
 }
 
 /** Splits 'guest(s), open house' into [['guest|guests'], ['open', 'house']]. */
@@ -21,21 +24,27 @@ function parsePhrases(source) {
     .map(phrase => phrase.trim().split(' '));
 }
 
-function getOrCreateChild(node, word) {
-  if (!node.children.has(word)) {
-    node.children.set(word, createNode());
+function buildChildren({ depth, pendingPhrases }) {
+  const children = new Map();
+  for (const phrase of pendingPhrases) {
+    for (const spelling of phrase.words[depth].split('|')) {
+      if (!children.has(spelling)) {
+        children.set(spelling, createNode(depth + 1));
+      }
+      const child = children.get(spelling);
+      if (phrase.words.length === child.depth) {
+        child.labels.push(phrase.label);
+      } else {
+        child.pendingPhrases.push(phrase);
+      }
+    }
   }
-  return node.children.get(word);
+  return children;
 }
 
-function insertPhrase(node, words, wordIndex, label) {
-  if (wordIndex === words.length) {
-    node.labels.push(label);
-    return;
-  }
-  words[wordIndex].split('|').forEach(spelling => {
-    insertPhrase(getOrCreateChild(node, spelling), words, wordIndex + 1, label);
-  });
+function getChild(node, word) {
+  node.children ??= buildChildren(node);
+  return node.children.get(word);
 }
 
 /**
@@ -43,12 +52,12 @@ function insertPhrase(node, words, wordIndex, label) {
  * name to its comma-separated phrases.
  */
 export function buildVocabularyTrie(sources) {
-  const root = createNode();
+  const root = createNode(0);
   for (const { vocabulary, topic } of sources) {
     for (const [listName, phrases] of Object.entries(vocabulary)) {
       const label = { name: `@${listName}`, topic };
       parsePhrases(phrases).forEach(words =>
-        insertPhrase(root, words, 0, label),
+        root.pendingPhrases.push({ words, label }),
       );
     }
   }
@@ -75,12 +84,12 @@ export function findTerms(tokens, trie) {
     for (const name of getTokenTermNames(token)) {
       terms.push({ name, start, end: start + 1, topic: undefined });
     }
-    let node = trie.children.get(token.value);
+    let node = getChild(trie, token.value);
     for (let end = start + 1; node; end += 1) {
       for (const { name, topic } of node.labels) {
         terms.push({ name, start, end, topic });
       }
-      node = node.children.get(tokens[end]?.value);
+      node = getChild(node, tokens[end]?.value);
     }
   });
   return terms;

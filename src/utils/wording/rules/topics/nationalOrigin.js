@@ -4,31 +4,34 @@ export default {
   topic: createFairHousingTopic('national origin'),
   vocabulary: {
     group: `
-      immigrant(s), migrant(s), refugee(s), foreigner(s), expat(s), illegals,
-      expatriate(s), asylum seekers, illegal aliens, undocumented, diaspora,
-      noncitizen(s), non citizen(s), citizens only, citizenship, nationals,
-      american|us citizen(s), green card(s), visa holder(s),
+      immigrant(s), refugee(s), foreigner(s), expat(s), illegals, expatriate(s),
+      asylum seekers, illegal aliens, diaspora, noncitizen(s), non citizen(s),
+      citizens only, american|us citizen(s), green card(s), visa holder(s),
       work|student visa(s), foreign|american|native|us|natural born,
-      born in the us|usa|u|united|states, born in this country,
-      born in america, born abroad|overseas, new to this|the country,
-      from the old country, ethnically,
-      first|second|third generation american(s), native speaker(s), fluent in,
-      fluency, foreign|heavy|thick accent(s), english only, hispanics, latinos,
-      latinas, mexicans, puerto ricans, cubans, dominicans, haitians,
-      jamaicans, brazilians, colombians, salvadorans, guatemalans, venezuelans,
-      italians, germans, russians, ukrainians, greeks, europeans, armenians,
-      arabs, iranians, persians, syrians, iraqis, afghans, turks, israelis,
-      indians, pakistanis, koreans, filipinos, africans, nigerians, somalis,
-      ethiopians, canadians, americans, middle easterners,
-      grew up in this country, raised in this country, new americans,
-      fellow countrymen, countrymen, homeland, mother tongue, first language,
+      born in the us|usa|u|united|states, born in this country, born in america,
+      born abroad|overseas, new to this|the country, from the old country,
+      ethnically, first|second|third generation american(s), native speaker(s),
+      foreign|heavy|thick accent(s), english only, hispanics, latinos, latinas,
+      mexicans, puerto ricans, cubans, dominicans, haitians, jamaicans,
+      brazilians, colombians, salvadorans, guatemalans, venezuelans, italians,
+      germans, russians, ukrainians, greeks, europeans, armenians, arabs,
+      iranians, syrians, iraqis, israelis, indians, pakistanis, koreans,
+      filipinos, africans, nigerians, somalis, ethiopians, canadians,
+      middle easterners, grew up in this country, raised in this country,
+      new americans, fellow countrymen, countrymen, mother tongue,
       legal resident(s), immigration status, ethnicity, nationality,
       foreign passport(s), no visas, permanent residents only,
       citizens and|or permanent, speak(s) the|our language,
-      born and raised in america|this|the, born here, not citizens,
-      not a citizen, from another|other country|countries|culture(s),
+      born and raised in america|this|the, not citizens, not a citizen,
+      from another|other country|countries|culture(s),
       same culture|heritage|background as,
-      our|their|your own culture|people|nationality, old country, visa status`,
+      our|their|your own culture|people|nationality, visa status,
+      international students|tenants|applicants|renters, no international,
+      for|to international buyers`,
+    mention: `
+      migrant(s), nationals, fluent in, fluency, old country, undocumented,
+      americans, first language, citizenship, born here, turks,
+      their|your homeland`,
     identity: `
       hispanic, latino, latina, latinx, latin, chicano, mexican, puerto rican,
       cuban, dominican, haitian, jamaican, caribbean, brazilian, colombian,
@@ -44,7 +47,7 @@ export default {
       korean, vietnamese, thai, cambodian, laotian, hmong, burmese, filipino,
       indonesian, samoan, hawaiian, nigerian, ghanaian, somali, ethiopian,
       eritrean, kenyan, sudanese, australian, ethnic, multiethnic, foreign`,
-    trait: `overseas, international`,
+    trait: `overseas`,
     language: `
       english, spanish, french, german, italian, portuguese, russian, polish,
       greek, arabic, farsi, hebrew, yiddish, hindi, urdu, punjabi, chinese,
@@ -73,11 +76,19 @@ export default {
     'u . s . [citizen|citizens]',
     // "applicants with accents"
     '@person with|without an|no? [accent|accents]',
+    // "every household traces its roots to Poland"
+    'roots|ancestry|heritage to|in [@country] ~@audience',
   ],
   exemptions: [
     // "an all-American neighborhood"
     'all|classic|quintessential [american]',
     // "Our staff speaks Spanish"
-    'staff|team|office|we|host|manager speak|speaks @language? and? [@language]',
+    'staff|team|office|we|host|manager|agent|agents|concierge speak|speaks @language? and? [@language]',
+    // "Forms are available in Spanish"
+    'available|offered|printed|provided|translated in|into @language|and|or|,{0,5} [@language]',
+    // "Spanish-speaking staff"
+    '[@language] speaking? and|or? @language? speaking staff|team|agent|agents|manager|management|concierge|host',
+    // "Guests from abroad will find adapters"
+    'guests|visitors|travelers from [abroad|overseas] ^@negation|@rejected|@preference|@preferred',
   ],
 };

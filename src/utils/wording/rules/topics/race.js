@@ -9,10 +9,12 @@ export default {
       interracial, biracial, multiracial, mixed race, racially,
       racial makeup|mix|composition|balance, same|own|one|certain race,
       people|person(s)|families|buyers|residents|tenants|renters of color,
-      light|dark|fair|brown|lighter|darker skinned, skin color|tone,
-      light|dark|fair|lighter|darker complexion(s)|complexioned|skin,
+      light|dark|fair|brown|lighter|darker skinned,
       neighbors|people who look like you, your|our|their own kind, racial,
-      people of the same color, white flight, skin colour`,
+      people of the same color, white flight`,
+    mention: `
+      light|dark|fair|lighter|darker complexion(s)|complexioned|skin,
+      skin color|tone, skin colour`,
     identity: `
       white, black, caucasian, asian, african, african|asian|native american,
       afro american|caribbean, pacific islander, indigenous, anglo, anglo saxon,
@@ -22,10 +24,10 @@ export default {
   },
   patterns: [
     // "Whites only"
-    'no|only|@exclusion|@preference [@colorNoun]',
-    '[@colorNoun] @be? @preferred|@rejected',
+    'no|only|@exclusion|@preference [@colorNoun] ^@object|colors|tones|grays',
+    '[@colorNoun] @be? @preferred|@rejected ^@object|colors|tones|grays',
     // "an integrated neighborhood"
-    '[integrated|diverse] neighborhood|community|neighbors|population',
+    '[integrated|diverse] neighborhood|community|neighbors|population !@object',
     '@area|street|building @auxiliary|@be|@negation{1,4} [integrated]',
   ],
   exemptions: [],

@@ -5,17 +5,19 @@ export default {
   },
   vocabulary: {
     safetyClaim: `
-      crime, crime free|rate(s), low|no|zero|little crime, feel(s) safe,
-      safe to walk|jog|stroll, safe at night, safe after dark, doors unlocked,
-      lock your|their doors, drug|gang free, no break ins`,
+      crime free|rate(s), low|no|zero|little crime, safe to walk|jog|stroll,
+      safe at night, safe after dark, doors unlocked, lock your|their doors,
+      drug|gang free, no break ins, crime is|here|statistics,
+      hardly|barely any crime, free of|from crime, about crime,
+      lowest|lower|less|minimal crime, feel(s) safe`,
     safe: `safe, safer, safest, secure`,
     setting: `
-      street(s), town(s), city, cities, location, place(s), cul de sac,
-      environment, surroundings`,
+      street(s), town(s), city, cities, location, cul de sac, environment,
+      surroundings`,
   },
   patterns: [
     '[@safetyClaim]',
-    '[@safe] ,|and? @areaQualifier|@qualifier|peaceful|walkable{0,2} @area|@setting !for|to',
+    '[@safe] ,|and? !the @areaQualifier|@qualifier|peaceful|walkable{0,2} @area|@setting !for|to|@object',
     '[safe|safest] place|places to live|raise',
     '@area|@setting here? @be @degree|extremely|perfectly|quiet|and|,{0,3} [@safe]',
   ],

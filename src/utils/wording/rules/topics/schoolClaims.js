@@ -18,7 +18,8 @@ export default {
   },
   patterns: [
     '@schoolPraise @word{0,2} [@school]',
-    '[@school] @word{0,5} @schoolPraise',
+    '[@school] @word{0,3} @be|rank|ranks|rated|ranked @degree|among|the|some|of|consistently{0,4} @schoolPraise',
+    '[@school] @word{0,2} rank|ranks|rated|ranked',
     'zoned|feeds for|into|to @word{0,4} [@school]',
     '[test] scores',
     '@schoolPraise [school] !@object|bus|supplies',
