@@ -70,7 +70,7 @@ describe('"Run again"', () => {
     await app.generation.generateReport();
 
     expect(getSavedSummary()).toMatchObject({
-      id: app.generation.reportId,
+      id: app.generation.savedReport.id,
       roomId: newest.roomId,
     });
   });
@@ -93,7 +93,7 @@ describe('"Run again"', () => {
     await app.reports.deleteReport(newest.id);
 
     expect(listStoredPhotos(app.services)).toContain(
-      `/documents/photos/${app.generation.reportId}.jpg`,
+      `/documents/photos/${app.generation.savedReport.id}.jpg`,
     );
   });
 });

@@ -80,12 +80,13 @@ export function createGenerationStore({ network, reportClient, stores }) {
   return createStore((set, get) => {
     async function saveReport(report, photoPath) {
       set({ unsavedReport: report });
-      try {
-        await stores.reports.getState().saveReport(report, photoPath);
-      } catch {
-        throw new ReportError('saveFailed');
-      }
-      set({ state: 'done', reportId: report.id, unsavedReport: null });
+      const savedReport = await stores.reports
+        .getState()
+        .saveReport(report, photoPath)
+        .catch(() => {
+          throw new ReportError('saveFailed');
+        });
+      set({ state: 'done', savedReport, unsavedReport: null });
       stores.form.getState().clearRoom();
     }
 
@@ -96,7 +97,7 @@ export function createGenerationStore({ network, reportClient, stores }) {
       progress: INITIAL_PROGRESS,
       // A validated reply, from its arrival until it is stored.
       unsavedReport: null,
-      reportId: null,
+      savedReport: null,
 
       async generateReport() {
         const form = stores.form.getState();

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createListEntry } from '../services/storage/reportRecord.js';
 import { groupByProperty } from '../utils/properties.js';
 import { sortNewestFirst } from '../utils/summaries.js';
 
@@ -48,11 +49,16 @@ export function createReportsStore(reportRepository) {
         return null;
       },
 
+      /** Resolves to the report as getReport returns it. */
       async saveReport(report, photoPath) {
-        const summary = await reportRepository.saveReport(report, photoPath);
-        setSummaries(
-          sortNewestFirst([summary, ...getSummariesExcept(summary.id)]),
+        const savedReport = await reportRepository.saveReport(
+          report,
+          photoPath,
         );
+        const { id, photoUri } = savedReport;
+        const summary = { ...createListEntry(savedReport), id, photoUri };
+        setSummaries(sortNewestFirst([summary, ...getSummariesExcept(id)]));
+        return savedReport;
       },
 
       async deleteReport(id) {

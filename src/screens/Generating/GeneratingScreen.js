@@ -8,7 +8,7 @@ import LiveReport from './LiveReport.js';
 
 export default function GeneratingScreen({ navigation }) {
   const jobState = useGenerationStore(job => job.state);
-  const reportId = useGenerationStore(job => job.reportId);
+  const reportId = useGenerationStore(job => job.savedReport?.id);
   const cancelGeneration = useGenerationStore(job => job.cancelGeneration);
   const readingPositionRef = useRef(null);
 

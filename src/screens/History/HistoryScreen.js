@@ -25,7 +25,7 @@ function describeCounts({ summaries, properties }) {
 
 export default function HistoryScreen({ navigation }) {
   const reports = useReportsStore();
-  const savedReportId = useGenerationStore(job => job.reportId);
+  const savedReportId = useGenerationStore(job => job.savedReport?.id);
   const shownReportIdRef = useRef(savedReportId);
   const listRef = useRef(null);
   const [query, setQuery] = useState('');

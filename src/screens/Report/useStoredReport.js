@@ -1,27 +1,30 @@
-import { startTransition, useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
-import { useReportsStore } from '../../hooks/useStores.js';
+import { useGenerationStore, useReportsStore } from '../../hooks/useStores.js';
 
 /** Returns { report, errorKind, reloadReport }. Both values are unset while loading. */
 export function useStoredReport(reportId) {
   const getReport = useReportsStore(state => state.getReport);
-  const [result, setResult] = useState({});
+  // A new report is at hand already, so no spinner interrupts the agent's reading.
+  const newReport = useGenerationStore(job =>
+    job.savedReport?.id === reportId ? job.savedReport : null,
+  );
+  const [result, setResult] = useState({ report: newReport });
 
   const reloadReport = useCallback(async () => {
     try {
       const report = await getReport(reportId);
-      // A transition splits the render of the nine sections into short tasks.
-      startTransition(() =>
-        setResult(report ? { report } : { errorKind: 'damagedReport' }),
-      );
+      setResult(report ? { report } : { errorKind: 'damagedReport' });
     } catch (error) {
       setResult({ errorKind: error.errorKind ?? 'storageUnavailable' });
     }
   }, [getReport, reportId]);
 
   useEffect(() => {
-    reloadReport();
-  }, [reloadReport]);
+    if (newReport === null) {
+      reloadReport();
+    }
+  }, [newReport, reloadReport]);
 
   return { ...result, reloadReport };
 }

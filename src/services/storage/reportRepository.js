@@ -62,15 +62,17 @@ export function createReportRepository({ keyValueStore, photoStore }) {
     }
   }
 
-  function createSummary(id, entry) {
+  function addPhotoUri(id, fields) {
     const photoUri = photoStore.getPhotoUri(getPhotoFileName(id));
-    return { ...(entry ?? DAMAGED_ENTRY), id, photoUri };
+    return { ...fields, id, photoUri };
   }
 
   async function listReportSummaries() {
     const reportList = await loadList();
     return sortNewestFirst(
-      [...reportList].map(([id, entry]) => createSummary(id, entry)),
+      [...reportList].map(([id, entry]) =>
+        addPhotoUri(id, entry ?? DAMAGED_ENTRY),
+      ),
     );
   }
 
@@ -85,16 +87,15 @@ export function createReportRepository({ keyValueStore, photoStore }) {
     if (record === null) {
       throw new StorageError('damagedReport', `Record ${id} is corrupt.`);
     }
-    const photoUri = photoStore.getPhotoUri(getPhotoFileName(id));
-    return { ...record, id, photoUri };
+    return addPhotoUri(id, record);
   }
 
-  /** Resolves to the report's summary. Saving an id again changes nothing. */
+  /** Resolves to the report with its photoUri. Saving an id again changes nothing. */
   async function saveReport(report, photoPath) {
     const reportList = await loadList();
+    const photoFileName = getPhotoFileName(report.id);
+    const record = { ...report, photoUri: undefined, photoFileName };
     if (!reportList.get(report.id)) {
-      const photoFileName = getPhotoFileName(report.id);
-      const record = { ...report, photoUri: undefined, photoFileName };
       await writeRecords(async () => {
         await photoStore.savePhoto(photoPath, photoFileName);
         await keyValueStore.setItem(
@@ -105,7 +106,7 @@ export function createReportRepository({ keyValueStore, photoStore }) {
       reportList.set(report.id, createListEntry(record));
       await writeReportList(keyValueStore, reportList);
     }
-    return createSummary(report.id, reportList.get(report.id));
+    return addPhotoUri(report.id, record);
   }
 
   async function deleteReport(id) {
