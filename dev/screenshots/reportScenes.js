@@ -48,14 +48,14 @@ export const REPORT_SCENES = {
     await app.saveSettings();
     await app.fillForm();
     await app.page.evaluate(() => {
-      // React logs the injected error, which is not a problem to report.
-      console.error = () => {};
       window.preview.services.reportClient.generateReport = ({ onProgress }) =>
         new Promise(() => onProgress({ partialReport: null }));
     });
     await app.tap('Generate');
     await app.waitForText('Something went wrong');
     await capture('recovery');
+    // React reports the injected error, which is expected here.
+    app.errors.length = 0;
   },
 
   async errors(app, capture) {

@@ -5,9 +5,9 @@ import Card from './Card.js';
 import Divider from './Divider.js';
 
 /** actions holds the props of one ActionRow each. */
-export default function ActionList({ actions, style }) {
+export default function ActionList({ actions, ...cardProps }) {
   return (
-    <Card isList style={style}>
+    <Card isList {...cardProps}>
       {actions.map((action, index) => (
         <Fragment key={action.title}>
           {index > 0 && <Divider isInset />}

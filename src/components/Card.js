@@ -6,6 +6,7 @@ import { useTheme } from '../hooks/useTheme.js';
 /** A list card has no padding or gap: its rows bring their own. */
 export default function Card({
   isList = false,
+  isFloating = false,
   background = 'surface',
   style,
   ...props
@@ -16,7 +17,8 @@ export default function Card({
       style={[
         styles.card,
         isList ? styles.list : styles.padded,
-        { backgroundColor: colors[background] },
+        isFloating && styles.floating,
+        { backgroundColor: colors[background], borderColor: colors.border },
         style,
       ]}
       {...props}
@@ -28,4 +30,6 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADII.card, boxShadow: SHADOWS.card },
   padded: { padding: SPACING.lg, gap: SPACING.md },
   list: { overflow: 'hidden' },
+  // The border separates the card from a dark backdrop, where no shadow shows.
+  floating: { borderWidth: 1, boxShadow: SHADOWS.overlay },
 });

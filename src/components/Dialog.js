@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SHADOWS, SIZES, SPACING } from '../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../constants/theme.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import Card from './Card.js';
 import IconTile from './IconTile.js';
@@ -27,7 +27,7 @@ export default function Dialog({
       onDismiss={onDismiss}
       style={[layout.center, styles.overlay, { paddingVertical }]}
     >
-      <Card isList style={styles.card}>
+      <Card isList isFloating style={styles.card}>
         <ScrollView contentContainerStyle={styles.content}>
           <Message
             picture={<IconTile icon={icon} tone={tone} isLarge />}
@@ -48,7 +48,6 @@ const styles = StyleSheet.create({
     maxWidth: SIZES.dialogWidth,
     flexShrink: 1,
     borderRadius: RADII.header,
-    boxShadow: SHADOWS.overlay,
   },
   content: { padding: SPACING.xl, gap: SPACING.lg },
 });

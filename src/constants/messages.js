@@ -67,7 +67,7 @@ export const ERROR_MESSAGES = {
     icon: 'credit-card-outline',
     heading: 'Your account needs credit',
     advice:
-      'Your key is fine. Add API credit in the Anthropic Console; a Claude subscription doesn’t include it.',
+      'Your key is fine. Add API credit in the Anthropic Console, since a Claude subscription doesn’t include any.',
     fix: { label: 'Add credit', url: CONSOLE_LINKS.billing },
   },
   spendLimit: {

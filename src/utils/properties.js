@@ -1,3 +1,4 @@
+import { memoize } from './memoize.js';
 import { getComparisonKey } from './text.js';
 
 /**
@@ -6,9 +7,10 @@ import { getComparisonKey } from './text.js';
  * of a property's summaries, and rooms only the newest of each roomId.
  */
 export function groupByProperty(summaries) {
+  const getKey = memoize(getComparisonKey);
   const propertiesByKey = new Map();
   for (const summary of summaries) {
-    const key = getComparisonKey(summary.propertyName);
+    const key = getKey(summary.propertyName);
     if (key === '') {
       continue;
     }

@@ -1,5 +1,5 @@
 import { LISTING_TYPE_LABELS, ROOM_TYPE_LABELS } from '../constants/options.js';
-import { joinDetails } from './format.js';
+import { memoize } from './memoize.js';
 import { getComparisonKey } from './text.js';
 
 function getSearchKey(text) {
@@ -14,6 +14,8 @@ function getSearchKey(text) {
  * built by the first search, so that opening History does not pay for it.
  */
 export function createSummarySearch(summaries) {
+  // Names and labels repeat across reports, so each is normalized once.
+  const getKey = memoize(getSearchKey);
   let searchKeys = null;
 
   return function searchSummaries(query) {
@@ -22,13 +24,14 @@ export function createSummarySearch(summaries) {
       return summaries;
     }
     searchKeys ??= summaries.map(summary =>
-      getSearchKey(
-        joinDetails(
-          summary.propertyName,
-          ROOM_TYPE_LABELS[summary.roomType],
-          LISTING_TYPE_LABELS[summary.listingType],
-        ),
-      ),
+      [
+        summary.propertyName,
+        ROOM_TYPE_LABELS[summary.roomType],
+        LISTING_TYPE_LABELS[summary.listingType],
+      ]
+        .filter(Boolean)
+        .map(getKey)
+        .join('\n'),
     );
     return summaries.filter((summary, index) =>
       words.every(word => searchKeys[index].includes(word)),

@@ -5,7 +5,7 @@ import ActionList from '../../components/ActionList.js';
 import layout from '../../components/layout.js';
 import Overlay from '../../components/Overlay.js';
 import { ROUTES } from '../../constants/routes.js';
-import { SHADOWS, SIZES, SPACING } from '../../constants/theme.js';
+import { SIZES, SPACING } from '../../constants/theme.js';
 import { useOpenScreen } from '../../hooks/useOriginNavigation.js';
 import {
   useConfirmationStore,
@@ -77,6 +77,7 @@ export default function ReportMenu({ report, top, onDelete, onClose }) {
               run();
             },
           }))}
+          isFloating
           style={styles.menu}
         />
       </View>
@@ -90,5 +91,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
-  menu: { minWidth: SIZES.menuWidth, boxShadow: SHADOWS.overlay },
+  menu: { minWidth: SIZES.menuWidth },
 });

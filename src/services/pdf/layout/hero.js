@@ -94,8 +94,8 @@ function createPortraitHero(typesetter, { photo, tiles }, height) {
 }
 
 /**
- * Returns the section of heading and hero, sized so that followingSections
- * complete a page of pageHeight where they can.
+ * Returns the section of heading and hero, sized to complete a page of
+ * pageHeight together with as many of followingSections as fit.
  *
  * @param {object} hero `{ photo, tiles, rowColumns }`. rowColumns has the column
  *   of each tile for when the tiles form a row.
@@ -106,10 +106,16 @@ export function createHeroSection(
   { heading, followingSections, pageHeight },
 ) {
   // Subtracting a point keeps rounding errors from overflowing the page.
-  const freeHeight =
-    pageHeight - heading.height - measureSections(followingSections) - 1;
+  const availableHeight = pageHeight - heading.height - 1;
+  const fittingHeights = followingSections
+    .map(
+      (section, index) =>
+        availableHeight -
+        measureSections(followingSections.slice(0, index + 1)),
+    )
+    .filter(freeHeight => freeHeight >= MIN_HERO_HEIGHT);
   const height = Math.min(
-    Math.max(freeHeight, MIN_HERO_HEIGHT),
+    fittingHeights.at(-1) ?? MIN_HERO_HEIGHT,
     MAX_HERO_HEIGHT,
   );
   const isPortrait = hero.photo && !isLandscape(hero.photo);

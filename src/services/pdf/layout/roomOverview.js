@@ -75,7 +75,7 @@ function createBudgetBasisSection(typesetter, budgetBasis) {
   const paragraph = typesetter.createParagraph(
     budgetBasis ?? '',
     TEXT_STYLES.caption,
-    { ...CONTENT, align: 'right' },
+    CONTENT,
   );
   return { spaceBefore: 5, blocks: [paragraph] };
 }

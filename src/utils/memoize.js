@@ -1,0 +1,10 @@
+/** Returns a function that calls compute once for each distinct argument. */
+export function memoize(compute) {
+  const results = new Map();
+  return argument => {
+    if (!results.has(argument)) {
+      results.set(argument, compute(argument));
+    }
+    return results.get(argument);
+  };
+}
