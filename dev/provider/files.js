@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 // Paths start at the working directory because Jest has no import.meta.
-export const PHOTO_DIRECTORY = path.resolve('dev/photos');
+const PHOTO_DIRECTORY = path.resolve('dev/photos');
 
 /** relativePath is relative to dev/provider/. */
 export function readJsonFile(relativePath) {

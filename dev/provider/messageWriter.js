@@ -7,7 +7,7 @@ const TOKENS_PER_DELTA = 4;
 // The cost of a 1568 × 1176 photo, the largest that the app sends at 4:3.
 const IMAGE_TOKEN_COUNT = 2352;
 
-export function countTokens(text) {
+function countTokens(text) {
   return Math.ceil(text.length / CHARACTERS_PER_TOKEN);
 }
 

@@ -24,7 +24,6 @@ function getFileUri(path) {
 export const fileSystem = {
   documentsPath: NativeFs.DocumentDirectoryPath,
   createPrivateDirectory,
-  hasFile: NativeFs.exists,
   // An existing destination is an error on iOS and is replaced on Android.
   copyFile: NativeFs.copyFile,
   deleteFile,

@@ -55,8 +55,18 @@ async function readPage(pdf, pageNumber) {
   };
 }
 
+/** On load, PDF.js logs advice about its legacy build, which does not apply to unpdf's copy. */
+async function loadPdfJsSilently() {
+  const logSpy = jest
+    .spyOn(requireWithNode('node:console'), 'log')
+    .mockImplementation(() => {});
+  await getResolvedPDFJS();
+  logSpy.mockRestore();
+}
+
 /** Parses a PDF with PDF.js. Positions are in points from the top left. */
 export async function readPdf(base64) {
+  await loadPdfJsSilently();
   const bytes = Buffer.from(base64, 'base64');
   const pdf = await getDocumentProxy(new Uint8Array(bytes), {
     stopAtErrors: true,
