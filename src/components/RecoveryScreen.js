@@ -1,6 +1,6 @@
-import Button from './Button.js';
 import ErrorCard from './ErrorCard.js';
 import ScreenHeader from './ScreenHeader.js';
+import TryAgainButton from './TryAgainButton.js';
 
 /** Replaces the navigator when the app cannot show any screen. */
 export default function RecoveryScreen({ errorKind, onRetry }) {
@@ -11,7 +11,7 @@ export default function RecoveryScreen({ errorKind, onRetry }) {
         subtitle="One photo in, a full staging plan out."
       />
       <ErrorCard errorKind={errorKind}>
-        <Button title="Try again" icon="refresh" onPress={onRetry} />
+        <TryAgainButton onPress={onRetry} />
       </ErrorCard>
     </>
   );

@@ -9,6 +9,7 @@ import LoadingState from '../../components/LoadingState.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
 import TextField from '../../components/TextField.js';
+import TryAgainButton from '../../components/TryAgainButton.js';
 import { ROUTES } from '../../constants/routes.js';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible.js';
 import { useGenerationStore, useReportsStore } from '../../hooks/useStores.js';
@@ -79,11 +80,7 @@ export default function HistoryScreen({ navigation }) {
       {reports.status === 'loading' && <LoadingState label="Loading reports" />}
       {reports.status === 'failed' && (
         <ErrorCard errorKind={reports.errorKind}>
-          <Button
-            title="Try again"
-            icon="refresh"
-            onPress={reports.loadSummaries}
-          />
+          <TryAgainButton onPress={reports.loadSummaries} />
         </ErrorCard>
       )}
       {reports.status === 'ready' && !hasReports && (

@@ -1,7 +1,7 @@
+import BackButton from '../../components/BackButton.js';
 import Button from '../../components/Button.js';
 import EmptyState from '../../components/EmptyState.js';
 import EqualRow from '../../components/EqualRow.js';
-import IconButton from '../../components/IconButton.js';
 import PdfDialog from '../../components/PdfDialog.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
@@ -59,14 +59,7 @@ export default function PropertyScreen({ navigation, route }) {
         formatCount(rooms.length, 'room'),
         LISTING_TYPE_LABELS[reports[0]?.listingType],
       )}
-      leading={
-        <IconButton
-          icon="arrow-left"
-          label="Back"
-          variant="header"
-          onPress={goBack}
-        />
-      }
+      leading={<BackButton onPress={goBack} />}
     />
   );
   const footer = hasRooms && (

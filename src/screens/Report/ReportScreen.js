@@ -1,9 +1,10 @@
+import BackButton from '../../components/BackButton.js';
 import Button from '../../components/Button.js';
 import ErrorCard from '../../components/ErrorCard.js';
-import IconButton from '../../components/IconButton.js';
 import LoadingState from '../../components/LoadingState.js';
 import Screen from '../../components/Screen.js';
 import ScreenHeader from '../../components/ScreenHeader.js';
+import TryAgainButton from '../../components/TryAgainButton.js';
 import { ROUTES } from '../../constants/routes.js';
 import { useDeleteReport } from '../../hooks/useDeleteReport.js';
 import { useHardwareBack } from '../../hooks/useHardwareBack.js';
@@ -38,21 +39,13 @@ export default function ReportScreen({ navigation, route }) {
     return <LoadingState label="Opening report" />;
   }
 
-  const backButton = (
-    <IconButton
-      icon="arrow-left"
-      label="Back"
-      variant="header"
-      onPress={goBack}
-    />
-  );
   return (
     <Screen
       header={
         <ScreenHeader
           title="Staging report"
           subtitle="Saved on this phone only."
-          leading={backButton}
+          leading={<BackButton onPress={goBack} />}
         />
       }
     >
@@ -64,7 +57,7 @@ export default function ReportScreen({ navigation, route }) {
             onPress={handleDelete}
           />
         ) : (
-          <Button title="Try again" icon="refresh" onPress={reloadReport} />
+          <TryAgainButton onPress={reloadReport} />
         )}
       </ErrorCard>
     </Screen>

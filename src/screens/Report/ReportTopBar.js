@@ -2,6 +2,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../components/AppText.js';
+import BackButton from '../../components/BackButton.js';
 import Button from '../../components/Button.js';
 import Gradient from '../../components/Gradient.js';
 import IconButton from '../../components/IconButton.js';
@@ -48,12 +49,7 @@ export default function ReportTopBar({
     <View style={[styles.bar, { paddingTop }]}>
       {isSolid && <SolidBackground />}
       <View style={[layout.column, layout.tightRow, styles.controls]}>
-        <IconButton
-          icon="arrow-left"
-          label="Back"
-          variant={variant}
-          onPress={onBack}
-        />
+        <BackButton variant={variant} onPress={onBack} />
         {isSolid && (
           <>
             <AppText
