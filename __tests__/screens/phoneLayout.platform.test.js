@@ -120,7 +120,7 @@ describe('keyboard', () => {
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 600 });
   });
 
-  test('the header gives up its title for room', async () => {
+  test('the header hides its title', async () => {
     await renderApp();
     await showKeyboard();
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SHADOWS, SPACING } from '../constants/theme.js';
 import { useTheme } from '../hooks/useTheme.js';
 
-/** A list card has no padding or gap: its rows bring their own. */
+/** A list card has no padding or gap: its rows define their own. */
 export default function Card({
   isList = false,
   isFloating = false,

@@ -5,7 +5,7 @@ import { SPACING } from '../constants/theme.js';
 
 const MIN_CELL_WIDTH = 104;
 
-/** Gives its children equal widths, and stacks them when large text needs the room. */
+/** Gives its children equal widths, and stacks them when large text needs the width. */
 export default function EqualRow({ children }) {
   const { fontScale } = useWindowDimensions();
   const flexBasis = MIN_CELL_WIDTH * fontScale;

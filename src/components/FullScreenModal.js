@@ -1,7 +1,7 @@
 import { Modal } from 'react-native';
 
 /**
- * Lifts an overlay above the tab bar and the system bars. iOS cannot present
+ * Renders an overlay above the tab bar and the system bars. iOS cannot present
  * anything while a Modal is closing, so an overlay that leads to another
  * dialog goes in the overlay prop of Screen instead.
  */

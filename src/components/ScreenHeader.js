@@ -9,7 +9,7 @@ import layout from './layout.js';
 
 /**
  * leading is drawn before the title, and children below it. A collapsed header
- * drops its title row to leave room for the keyboard.
+ * drops its title row to leave space for the keyboard.
  */
 export default function ScreenHeader({
   title,

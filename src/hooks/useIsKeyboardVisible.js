@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-/** Always false on a screen that is mounted but not in front. */
+/** Always false on a screen that is mounted but not focused. */
 export function useIsKeyboardVisible() {
   const [isVisible, setIsVisible] = useState(false);
   const isFocused = useIsFocused();

@@ -11,7 +11,7 @@ function getSearchKey(text) {
 /**
  * Returns searchSummaries(query), which keeps the summaries whose property,
  * room and listing type together contain every word of query. The index is
- * built by the first search, so that opening History does not pay for it.
+ * built by the first search, so that opening History does not include that work.
  */
 export function createSummarySearch(summaries) {
   // Names and labels repeat across reports, so each is normalized once.

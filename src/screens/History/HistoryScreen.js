@@ -30,7 +30,7 @@ export default function HistoryScreen({ navigation }) {
   const shownReportIdRef = useRef(savedReportId);
   const listRef = useRef(null);
   const [query, setQuery] = useState('');
-  // The list follows a moment later, so that a keystroke never waits for it.
+  // The list renders at a lower priority, so that it never blocks a keystroke.
   const deferredQuery = useDeferredValue(query);
   const isKeyboardVisible = useIsKeyboardVisible();
   const clearQuery = useCallback(() => setQuery(''), []);

@@ -5,7 +5,7 @@ import { useGenerationStore, useReportsStore } from '../../hooks/useStores.js';
 /** Returns { report, errorKind, reloadReport }. Both values are unset while loading. */
 export function useStoredReport(reportId) {
   const getReport = useReportsStore(state => state.getReport);
-  // A new report is at hand already, so no spinner interrupts the agent's reading.
+  // A new report is already in memory, so no spinner interrupts the agent's reading.
   const newReport = useGenerationStore(job =>
     job.savedReport?.id === reportId ? job.savedReport : null,
   );

@@ -12,7 +12,7 @@ const JPEG_QUALITIES = [80, 60];
 
 /**
  * Produces drafts: { path, uri, base64 } for a JPEG that the form owns. They
- * live in the documents directory, because the system may purge the cache.
+ * are stored in the documents directory, because the system may purge the cache.
  */
 export function createPhotoPreparer({ photoPicker, imageResizer, fileSystem }) {
   const directoryPath = `${fileSystem.documentsPath}/drafts`;
