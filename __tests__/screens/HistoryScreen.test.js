@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
@@ -64,6 +65,15 @@ test('the number of mounted rows does not grow with the number of reports', asyn
 
   expect(Math.min(...rowCounts)).toBeGreaterThan(0);
   expect(Math.max(...rowCounts)).toBeLessThan(30);
+});
+
+test('the list does not keep its position when a report is added above it', async () => {
+  await renderHistory();
+
+  expect(
+    screen.UNSAFE_getByType(FlashList.type).props
+      .maintainVisibleContentPosition,
+  ).toEqual({ disabled: true });
 });
 
 test('a search narrows the rows and the properties', async () => {

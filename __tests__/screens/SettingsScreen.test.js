@@ -165,6 +165,14 @@ test('without a key, the steps say that API credit is separate from a subscripti
   expect(screen.getByText(/separate from a Claude subscription/)).toBeVisible();
 });
 
+test('Settings says that reports are in no backup or device transfer', async () => {
+  await renderSettings();
+
+  expect(
+    screen.getByText(/aren’t in cloud backups and won’t move to a new phone/),
+  ).toBeVisible();
+});
+
 test('the chosen model writes the next report', async () => {
   const { reportClient } = await renderSettings();
   await press(/^Fastest/);
